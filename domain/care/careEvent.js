@@ -1,0 +1,65 @@
+import { field } from '../input/index.js';
+import { defineRecord } from '../records/defineRecord.js';
+import { OWN_RECORD, anyMember } from '../records/permissions.js';
+import { isOpenSleep, settleSleeps, withEditedEnd, withStop, withoutStop } from './sleep.js';
+
+export const CARE_TYPES = ['feed', 'diaper', 'sleep', 'bath', 'temp'];
+export const DIAPER_KINDS = ['wet', 'dirty', 'both'];
+export const AMOUNT_LIMITS = { min: 0, max: 400 };
+export const TEMPERATURE_LIMITS = { min: 34, max: 42, places: 1 };
+export const NOTE_LIMITS = { max: 1000 };
+
+const END_OF_TIME = '9999';
+
+const amount = field.optional(field.wholeNumber(AMOUNT_LIMITS));
+const temperature = field.decimal(TEMPERATURE_LIMITS);
+
+export const typedAmount = field.typedNumber(amount, ['ml', 'cc', 'ミリ']);
+export const typedTemperature = field.typedNumber(temperature, ['°c', '°', 'c', '度']);
+
+export const careEventInput = field.object({
+  type: field.oneOf(CARE_TYPES),
+  startAt: field.instant,
+  endAt: field.optional(field.instant),
+  amountMl: amount,
+  diaperKind: field.optional(field.oneOf(DIAPER_KINDS)),
+  tempC: field.optional(temperature),
+  note: field.optional(field.prose(NOTE_LIMITS.max)),
+});
+
+function faults(event) {
+  const onlyFor = (type, name) => event.type !== type && event[name] !== null && 'notApplicable';
+  return {
+    endAt: event.endAt && !event.endInferred && event.endAt < event.startAt && 'endBeforeStart',
+    amountMl: onlyFor('feed', 'amountMl'),
+    diaperKind: onlyFor('diaper', 'diaperKind'),
+    tempC: event.type === 'temp' && event.tempC === null ? 'required' : onlyFor('temp', 'tempC'),
+  };
+}
+
+export const careEvent = defineRecord({
+  type: 'careEvent',
+  collection: 'care-events',
+  parent: 'child',
+  input: careEventInput,
+  fixed: ['type'],
+  derived: { stops: {}, endInferred: false },
+  may: { ...OWN_RECORD, stop: anyMember, withdrawStop: anyMember },
+  actions: {
+    stop: {
+      method: 'post',
+      path: 'stop',
+      input: field.object({ at: field.instant }),
+      apply: withStop,
+    },
+    withdrawStop: { method: 'delete', path: 'stop', input: field.object({}), apply: withoutStop },
+  },
+  derive: withEditedEnd,
+  faults,
+  settle: settleSleeps,
+  placeOf: (event) => ({
+    kind: event.type,
+    from: event.startAt,
+    to: isOpenSleep(event) ? END_OF_TIME : event.endAt,
+  }),
+});

@@ -1,0 +1,30 @@
+import { NAME_LIMITS } from '../accounts/index.js';
+import { field } from '../input/index.js';
+import { defineRecord } from '../records/defineRecord.js';
+import { anyMember, owner } from '../records/permissions.js';
+import { dateIn } from '../time/index.js';
+
+export const CHILD_STATUSES = ['born', 'expected'];
+export const SEXES = ['f', 'm'];
+
+export const childInput = field.object({
+  name: field.line(NAME_LIMITS.max),
+  status: field.oneOf(CHILD_STATUSES),
+  birthDate: field.optional(field.date),
+  dueDate: field.optional(field.date),
+  sex: field.optional(field.oneOf(SEXES)),
+});
+
+export const childFaults = ({ status, birthDate, dueDate }, today) =>
+  status === 'born'
+    ? { birthDate: birthDate ? birthDate > today && 'inFuture' : 'required' }
+    : { dueDate: !dueDate && 'required', birthDate: birthDate && 'notApplicable' };
+
+export const child = defineRecord({
+  type: 'child',
+  collection: 'children',
+  parent: 'family',
+  input: childInput,
+  may: { create: owner, update: anyMember, delete: owner },
+  faults: (record, { now, family }) => childFaults(record, dateIn(now, family.timeZone)),
+});

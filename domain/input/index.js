@@ -1,0 +1,3 @@
+export * as field from './fields.js';
+export * from './parseInput.js';
+export * from './typing.js';

@@ -1,0 +1,3 @@
+export * from './age.js';
+export * from './dates.js';
+export * from './zone.js';

@@ -1,0 +1,34 @@
+// The only module that converts between instants and a zone's wall time.
+import { DateTime, IANAZone } from 'luxon';
+import { plusDays } from './dates.js';
+
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
+export const isTimeZone = (name) => IANAZone.isValidZone(name);
+
+export const toInstant = (moment) => new Date(moment).toISOString();
+
+const inZone = (moment, zone) => DateTime.fromJSDate(new Date(moment), { zone });
+
+/** `moment` is an instant, a Date or epoch milliseconds. */
+export const dateIn = (moment, timeZone) => inZone(moment, timeZone).toISODate();
+export const timeIn = (moment, timeZone) => inZone(moment, timeZone).toISOTime().slice(0, 5);
+
+/** Such as "Japan Standard Time". */
+export const zoneName = (moment, timeZone, locale) =>
+  inZone(moment, timeZone).setLocale(locale).offsetNameLong ?? timeZone;
+
+/** A wall time that happens twice, when the clocks go back, means the first. */
+export function instantAt(date, time, timeZone) {
+  const readings = DateTime.fromISO(`${date}T${time}`, { zone: timeZone }).getPossibleOffsets();
+  return toInstant(Math.min(...readings.map((reading) => reading.toMillis())));
+}
+
+export const startOfDayIn = (date, timeZone) => instantAt(date, '00:00', timeZone);
+
+/** The first and last instant of a run of dates. */
+export const instantsOfDates = ({ from, to, timeZone }) => ({
+  from: startOfDayIn(from, timeZone),
+  to: toInstant(Date.parse(startOfDayIn(plusDays(to, 1), timeZone)) - 1),
+});

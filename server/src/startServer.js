@@ -1,0 +1,22 @@
+import { createApp } from './createApp.js';
+import { migrate } from './database/migrate.js';
+import { openDatabase } from './database/openDatabase.js';
+import { listen } from './http/listen.js';
+import { createMailer } from './mail/createMailer.js';
+
+const systemClock = () => new Date().toISOString();
+
+/** Migrates, then serves. Routes get all they use from `context`, so a test can hand in its own. */
+export async function startServer({ settings, log, now = systemClock }) {
+  await migrate(settings.DATABASE_URL, log);
+  const db = openDatabase(settings.DATABASE_URL, log);
+  const context = { settings, log, now, db, mailer: createMailer(settings) };
+  const http = await listen(createApp(context), { port: settings.PORT, host: settings.HOST });
+
+  const stop = async () => {
+    await http.close();
+    await db.close();
+  };
+  let stopping;
+  return { port: http.port, context, close: () => (stopping ??= stop()) };
+}

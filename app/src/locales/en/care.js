@@ -1,0 +1,41 @@
+export default {
+  care: {
+    buttons: { feed: 'Feed', diaper: 'Diaper', sleep: 'Sleep', bath: 'Bath', temp: 'Temp' },
+    wake: 'Awake',
+    today: 'Today',
+    todayEmpty: 'Nothing logged yet today. One tap below saves the time.',
+    totals: { feeds: 'Feeds', diapers: 'Diapers', sleep: 'Sleep' },
+    timesUnit: '',
+    ml: '{{value}} ml',
+    celsius: '{{value}}°C',
+    padHint: 'For 37.2, tap 3, 7, 2.',
+    eraseDigit: 'Erase a digit',
+    previous: { day: 'Previous day' },
+    next: { day: 'Next day' },
+    empty: 'Nothing logged',
+    emptyHint: 'Feeds, diapers and sleep take one tap on Home.',
+    delete: 'Delete this record',
+    deleteQuestion: 'Delete this record?',
+  },
+  records: {
+    careEvent: {
+      name: 'Care log',
+      ops: { stop: 'Woke up', withdrawStop: 'Wake-up undone' },
+      fields: {
+        type: 'Care',
+        startAt: 'When',
+        endAt: 'Woke up',
+        at: 'When',
+        amountMl: 'Amount',
+        diaperKind: 'Diaper',
+        tempC: 'Temperature',
+        note: 'Note',
+      },
+      values: {
+        type: { feed: 'Feed', diaper: 'Diaper', sleep: 'Sleep', bath: 'Bath', temp: 'Temperature' },
+        diaperKind: { wet: 'Wet', dirty: 'Dirty', both: 'Both' },
+      },
+    },
+  },
+  faults: { endBeforeStart: 'The end cannot be before the start.' },
+};

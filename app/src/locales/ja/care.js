@@ -1,0 +1,41 @@
+export default {
+  care: {
+    buttons: { feed: '授乳', diaper: 'おむつ', sleep: 'ねんね', bath: 'おふろ', temp: '体温' },
+    wake: '起きた',
+    today: '今日のまとめ',
+    todayEmpty: '今日の記録はまだありません。下のボタンを押すだけで記録できます。',
+    totals: { feeds: '授乳', diapers: 'おむつ', sleep: '睡眠' },
+    timesUnit: '回',
+    ml: '{{value}}ml',
+    celsius: '{{value}}℃',
+    padHint: '37.2℃なら、3・7・2と押します。',
+    eraseDigit: '1文字消す',
+    previous: { day: '前の日' },
+    next: { day: '次の日' },
+    empty: '記録がありません',
+    emptyHint: '授乳・おむつ・睡眠は、ホームからワンタップで記録できます。',
+    delete: 'この記録を削除',
+    deleteQuestion: 'この記録を削除しますか？',
+  },
+  records: {
+    careEvent: {
+      name: 'お世話の記録',
+      ops: { stop: '起きた', withdrawStop: '「起きた」の取り消し' },
+      fields: {
+        type: 'お世話',
+        startAt: '日時',
+        endAt: '起きた日時',
+        at: '日時',
+        amountMl: '量',
+        diaperKind: 'おむつの中身',
+        tempC: '体温',
+        note: 'メモ',
+      },
+      values: {
+        type: { feed: '授乳', diaper: 'おむつ', sleep: '睡眠', bath: 'おふろ', temp: '体温' },
+        diaperKind: { wet: 'おしっこ', dirty: 'うんち', both: '両方' },
+      },
+    },
+  },
+  faults: { endBeforeStart: '終わりは、はじまりより後の日時にしてください。' },
+};

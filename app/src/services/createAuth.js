@@ -1,0 +1,57 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import { openAccount } from './openAccount.js';
+
+const CREDENTIALS = 'credentials';
+
+/** Who is signed in. `status` is 'starting', 'unreadable', 'signedOut' or 'signedIn'. */
+export function createAuth(shared) {
+  const { device, preferences, queryClient } = shared;
+  const nobody = { account: null, user: null, wasExpired: false };
+  const store = createStore(() => ({ ...nobody, status: 'starting' }));
+  // One account has closed completely before the next one opens.
+  const inTurn = pLimit(1);
+
+  const close = (account, { wasExpired }) =>
+    inTurn(async () => {
+      if (store.getState().account !== account) return;
+      await device.secrets.removeItem(CREDENTIALS);
+      store.setState({ ...nobody, status: 'signedOut', wasExpired });
+      await account.close({ keepUnsent: wasExpired });
+      queryClient.clear();
+    });
+
+  const restore = () =>
+    inTurn(async () => {
+      if (store.getState().account) return;
+      try {
+        await preferences.load();
+        const credentials = JSON.parse(await device.secrets.getItem(CREDENTIALS));
+        if (!credentials) return store.setState({ status: 'signedOut' });
+        const onExpired = () => close(account, { wasExpired: true });
+        const account = await openAccount({ ...shared, ...credentials, onExpired });
+        store.setState({ status: 'signedIn', account, user: credentials.user });
+        account.start();
+      } catch {
+        // A failed read is no sign-out: all stays on the disk for another try.
+        store.setState({ status: 'unreadable' });
+      }
+    });
+
+  return {
+    store,
+    restore,
+
+    async signIn({ token, user }) {
+      await inTurn(() => device.secrets.setItem(CREDENTIALS, JSON.stringify({ token, user })));
+      await restore();
+    },
+
+    async signOut() {
+      const { account } = store.getState();
+      await close(account, { wasExpired: false });
+      // Without a connection the token stays valid until it expires, but no copy of it is left.
+      account.api('post', '/auth/logout').catch(() => {});
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import { QueryClient } from '@tanstack/react-query';
+import { createApi } from '../api/createApi.js';
+import { createI18n } from '../locales/createI18n.js';
+import { folderIn } from '../stores/folderIn.js';
+import { createPromptStore } from '../stores/promptStore.js';
+import { createSavedStore } from '../stores/savedStore.js';
+import { createAuth } from './createAuth.js';
+
+/** All that the app does besides drawing. Built outside React: a background launch mounts none. */
+export function createServices(device) {
+  const language = device.language === 'ja' ? 'ja' : 'en';
+  const i18n = createI18n(language);
+  const preferences = createSavedStore(folderIn(device.storage, 'phone'), 'preferences', {
+    language,
+    appearance: 'system',
+    childId: null,
+    inviteCode: null,
+  });
+  preferences.store.subscribe((chosen) => {
+    if (chosen.language !== i18n.language) i18n.changeLanguage(chosen.language);
+  });
+
+  // A request is its own test of the connection, and the local copy needs none.
+  const options = { networkMode: 'always', retry: false };
+  const queryClient = new QueryClient({ defaultOptions: { queries: options, mutations: options } });
+
+  const shared = { device, i18n, preferences, queryClient, prompts: createPromptStore() };
+  const auth = createAuth(shared);
+  return { ...shared, auth, publicApi: createApi(device), started: auth.restore() };
+}

@@ -1,0 +1,62 @@
+import { deletedChange, savedChange } from '@hibinoki/domain';
+
+const CONDITIONS = {
+  type: 'type = ?',
+  familyId: 'family_id = ?',
+  parentId: 'parent_id = ?',
+  kind: 'kind = ?',
+  from: 'ends >= ?',
+  to: 'starts <= ?',
+  after: 'starts > ?',
+};
+
+/** Reads the local copy with the outbox laid over it, for screens and for `applyWrite`. */
+export function createReader(sql) {
+  /** Any query on the `records` view. */
+  const select = (query, values = []) => sql.getAllAsync(query, values);
+  const bodies = (rows) => rows.map(({ body }) => JSON.parse(body));
+
+  /** Records in the order of their `placeOf`. `from` and `to` keep those that touch that span. */
+  async function list({ newestFirst = false, limit = -1, ...filter }) {
+    const given = Object.entries(filter).filter(([, value]) => value !== undefined);
+    const conditions = given.map(([name]) => CONDITIONS[name]).join(' AND ');
+    const rows = await select(
+      `SELECT body, starts, id FROM records WHERE ${conditions}
+       ORDER BY ${newestFirst ? 'starts DESC, id DESC' : 'starts, id'} LIMIT ?`,
+      [...given.map(([, value]) => value), limit],
+    );
+    return bodies(rows);
+  }
+
+  async function find(type, id) {
+    const [row] = await select(
+      `SELECT version, body, 0 AS layer FROM pending WHERE type = ?1 AND id = ?2 UNION ALL
+       SELECT version, body, 1 FROM confirmed WHERE type = ?1 AND id = ?2 ORDER BY layer`,
+      [type, id],
+    );
+    if (!row) return undefined;
+    return row.body
+      ? savedChange(type, JSON.parse(row.body))
+      : deletedChange(type, id, row.version);
+  }
+
+  async function sleepsAround(parentId, from, to) {
+    const events = { type: 'careEvent', parentId };
+    // Naming the kind here would tempt SQLite to walk all earlier sleeps.
+    const touching = (await list({ ...events, from, to })).filter(({ type }) => type === 'sleep');
+    return [...touching, ...(await list({ ...events, kind: 'sleep', after: to, limit: 1 }))];
+  }
+
+  const HAVING = 'SELECT body FROM records WHERE type = ? AND body ->> ? = ?';
+  const CURSOR = 'SELECT cursor FROM cursors WHERE child_id = ?';
+
+  return {
+    select,
+    list,
+    find,
+    sleepsAround,
+    get: async (type, id) => (await find(type, id))?.record ?? null,
+    having: async (type, key, value) => bodies(await select(HAVING, [type, key, value])),
+    cursorOf: async (childId) => (await select(CURSOR, [childId]))[0]?.cursor,
+  };
+}

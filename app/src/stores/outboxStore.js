@@ -1,0 +1,35 @@
+import { createStore } from 'zustand/vanilla';
+
+/**
+ * Writes that the server has not taken yet, oldest first: `{ key, order, at, write, refusal? }`.
+ * Each has a storage key of its own and reaches the disk before the store, so no write can
+ * overwrite another, and none is shown that a crash would lose.
+ */
+export async function openOutboxStore(folder) {
+  const stored = (await folder.values()).sort((a, b) => a.order - b.order);
+  const store = createStore(() => ({ entries: stored }));
+  const change = (update) => store.setState(({ entries }) => ({ entries: update(entries) }));
+  let lastOrder = stored.at(-1)?.order ?? 0;
+
+  return {
+    store,
+    waiting: () => store.getState().entries.filter(({ refusal }) => !refusal),
+
+    async add(details) {
+      const entry = { ...details, order: (lastOrder += 1) };
+      await folder.set(entry.key, entry);
+      change((entries) => [...entries, entry]);
+    },
+
+    async setRefusal(entry, refusal) {
+      const marked = { ...entry, refusal };
+      await folder.set(entry.key, marked);
+      change((entries) => entries.map((other) => (other.key === entry.key ? marked : other)));
+    },
+
+    async remove({ key }) {
+      await folder.remove(key);
+      change((entries) => entries.filter((entry) => entry.key !== key));
+    },
+  };
+}

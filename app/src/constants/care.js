@@ -1,0 +1,7 @@
+export const CARE_LOOK = {
+  feed: { icon: 'baby-bottle', tone: 'amber' },
+  diaper: { icon: 'diaper-outline', tone: 'green' },
+  sleep: { icon: 'weather-night', tone: 'violet' },
+  bath: { icon: 'bathtub', tone: 'teal' },
+  temp: { icon: 'thermometer', tone: 'rose' },
+};

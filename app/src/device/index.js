@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { databases } from './databases.js';
+import { datePicker } from './datePicker.js';
+import { secrets } from './secrets.js';
+
+/** Everything that the app asks of the phone itself. */
+export const device = {
+  apiUrl: process.env.EXPO_PUBLIC_API_URL,
+  language: getLocales()[0].languageCode,
+  newId: randomUUID,
+  storage: AsyncStorage,
+  secrets,
+  databases,
+  datePicker,
+};

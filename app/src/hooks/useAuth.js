@@ -1,0 +1,14 @@
+import { useStore } from 'zustand';
+import { useServices } from './useServices.js';
+
+export function useAuth() {
+  const { auth, publicApi } = useServices();
+  const enterBy = (path) => async (body) => auth.signIn(await publicApi('post', path, { body }));
+  return {
+    ...useStore(auth.store),
+    restore: auth.restore,
+    signUp: enterBy('/auth/signup'),
+    signIn: enterBy('/auth/login'),
+    signOut: auth.signOut,
+  };
+}

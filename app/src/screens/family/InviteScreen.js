@@ -1,0 +1,89 @@
+import { groupInviteCode } from '@hibinoki/domain';
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  AppButton,
+  AppText,
+  Banner,
+  Card,
+  EmptyState,
+  QueryState,
+  ScreenFrame,
+  ScreenScroll,
+} from '../../components/index.js';
+import { RADIUS, SPACE } from '../../constants/theme.js';
+import { useAttempt } from '../../hooks/useAttempt.js';
+import { useNow, useToday } from '../../hooks/useClock.js';
+import { useColors } from '../../hooks/useColors.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useInvite } from '../../hooks/useInvite.js';
+import { usePrompts } from '../../hooks/useServices.js';
+
+const CodeCard = ({ invite: { code, expiresAt }, renew }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const attempt = useAttempt();
+  const { notify } = usePrompts();
+  const backgroundColor = useColors().well;
+  const isExpired = Date.parse(expiresAt) <= useNow();
+  const renewal = t('family.newCode');
+
+  if (isExpired) {
+    return (
+      <EmptyState
+        icon="clock-alert-outline"
+        tone="amber"
+        title={t('family.codeExpired')}
+        hint={t('family.codeExpiredHint')}
+        action={{ title: renewal, onPress: () => attempt(renew) }}
+      />
+    );
+  }
+
+  const copy = () => setStringAsync(code).then(() => notify(t('common.copied')));
+  const question = {
+    title: t('family.newCodeQuestion'),
+    message: t('family.newCodeMessage'),
+    action: renewal,
+  };
+  return (
+    <Card title={t('family.inviteCode')}>
+      <AppText tone="muted">{t('family.inviteHow')}</AppText>
+      <AppText
+        variant="figure"
+        centered
+        selectable
+        testID="invite-code"
+        style={[styles.code, { backgroundColor }]}
+      >
+        {groupInviteCode(code)}
+      </AppText>
+      <AppText variant="detail" tone="muted" centered>
+        {t('family.validUntil', { when: format.moment(expiresAt, today) })}
+      </AppText>
+      <AppButton icon="content-copy" title={t('family.copyCode')} onPress={() => attempt(copy)} />
+      <AppButton kind="tinted" title={renewal} onPress={() => attempt(renew, question)} />
+    </Card>
+  );
+};
+
+export const InviteScreen = () => {
+  const { t } = useTranslation();
+  const { query, renew } = useInvite();
+  return (
+    <ScreenFrame title={t('family.invite')}>
+      <ScreenScroll>
+        <QueryState query={query}>
+          {(invite) => <CodeCard invite={invite} renew={renew} />}
+        </QueryState>
+        {query.data && <Banner icon="shield-account-outline" text={t('family.membersSeeAll')} />}
+      </ScreenScroll>
+    </ScreenFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  code: { borderRadius: RADIUS.tile, paddingVertical: SPACE.xl, letterSpacing: 3 },
+});

@@ -1,0 +1,59 @@
+import { ageOn } from '@hibinoki/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, Icon, IconDisc, SyncBadge, Touchable } from '../../components/index.js';
+import { SPACE } from '../../constants/theme.js';
+import { useToday } from '../../hooks/useClock.js';
+import { useFamily } from '../../hooks/useFamily.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { ChildSwitcherDialog } from '../family/index.js';
+
+export const ChildCard = () => {
+  const { t } = useTranslation();
+  const { child } = useFamily();
+  const format = useFormat();
+  const today = useToday();
+  const [isSwitching, setIsSwitching] = useState(false);
+
+  const lived = child.birthDate && ageOn(child.birthDate, today);
+  const countsDays = lived?.months >= 1 && lived.months < 12;
+  const age = format.facts(format.age(child, today), countsDays && t('time.dayOfLife', lived));
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        label={format.facts(child.name, age, t('family.switchChild'))}
+        style={styles.child}
+        onPress={() => setIsSwitching(true)}
+      >
+        <IconDisc name="baby-face-outline" tone="rose" size={52} />
+        <View style={styles.words}>
+          <View style={styles.name}>
+            <AppText
+              variant="figure"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.5}
+              style={styles.words}
+            >
+              {child.name}
+            </AppText>
+            <Icon name="chevron-down" size={20} />
+          </View>
+          <AppText variant="detail" tone="muted">
+            {age}
+          </AppText>
+        </View>
+      </Touchable>
+      <SyncBadge />
+      {isSwitching && <ChildSwitcherDialog onDismiss={() => setIsSwitching(false)} />}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.xs },
+  child: { flexGrow: 1, flexBasis: 190, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  words: { flexShrink: 1 },
+  name: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+});

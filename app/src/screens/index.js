@@ -1,0 +1,18 @@
+// The screen map. A feature lists `inTabs` the screens that keep the tab bar, and under `full`
+// those that cover it: editors and whatever else needs the keyboard or the whole screen.
+import { LogScreen, careScreens } from './care/index.js';
+import { familyScreens } from './family/index.js';
+import { HomeScreen } from './home/HomeScreen.js';
+import { MoreScreen } from './more/MoreScreen.js';
+import { syncScreens } from './sync/index.js';
+
+const FEATURES = [careScreens, familyScreens, syncScreens];
+
+export const TABS = [
+  { name: 'Home', icon: 'home', screen: HomeScreen },
+  { name: 'Log', icon: 'chart-timeline-variant', screen: LogScreen },
+  { name: 'More', icon: 'dots-horizontal', screen: MoreScreen, needsNoChild: true },
+];
+
+export const tabScreens = Object.assign({}, ...FEATURES.map(({ inTabs }) => inTabs));
+export const fullScreens = Object.assign({}, ...FEATURES.map(({ full }) => full));

@@ -1,0 +1,3 @@
+import { OutboxScreen } from './OutboxScreen.js';
+
+export const syncScreens = { full: { Outbox: OutboxScreen } };

@@ -1,0 +1,15 @@
+import { databases } from './databases.js';
+import { datePicker } from './datePicker.js';
+import { tabStorage } from './tabStorage.js';
+
+/** A browser tab as a phone: the stand-in for app/src/device. */
+export const device = {
+  // The journeys point one exported build at a server of their own.
+  apiUrl: sessionStorage.apiUrl ?? process.env.EXPO_PUBLIC_API_URL,
+  language: navigator.language.slice(0, 2),
+  newId: () => crypto.randomUUID(),
+  storage: tabStorage('storage'),
+  secrets: tabStorage('secrets'),
+  databases,
+  datePicker,
+};

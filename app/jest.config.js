@@ -1,0 +1,39 @@
+import { join } from 'node:path';
+
+// These ship as ES modules or untranspiled source, which Jest cannot run as it is.
+const UNTRANSPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  'gifted-charts-core',
+  'p-limit',
+  'yocto-queue',
+  'uuid',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  rootDir: import.meta.dirname,
+  testMatch: ['<rootDir>/test/*.test.js'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '<rootDir>/test/support/mockLibraries.js',
+  ],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: join(import.meta.dirname, 'babel.config.cjs'),
+        caller: { name: 'metro', bundler: 'metro', platform },
+      },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
+  // With real timers, a chart's animation outlives its test.
+  fakeTimers: { enableGlobally: true, doNotFake: ['Date'] },
+});
+
+export default { projects: [project('ios'), project('android')], testTimeout: 60_000 };

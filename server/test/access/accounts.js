@@ -1,0 +1,23 @@
+import { PASSWORD, newEmail } from '../../../test/support/people.js';
+import { ANYONE, SIGNED_IN } from '../accessRows.js';
+
+export default {
+  'GET /health': { statuses: ANYONE, request: () => ['/health'] },
+  'POST /auth/signup': {
+    statuses: ANYONE,
+    request: ({ owner }) => [
+      '/auth/signup',
+      { ...owner.user, email: newEmail(), password: PASSWORD },
+    ],
+  },
+  'POST /auth/login': {
+    statuses: ANYONE,
+    request: ({ owner }) => ['/auth/login', { email: owner.user.email, password: PASSWORD }],
+  },
+  'POST /auth/logout': {
+    statuses: SIGNED_IN,
+    endsSomething: true,
+    request: () => ['/auth/logout'],
+  },
+  'GET /me': { statuses: SIGNED_IN, request: () => ['/me'] },
+};

@@ -1,0 +1,65 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertRefused } from '../support/assertRefused.js';
+import { PASSWORD, apiClient, newPerson } from '../support/people.js';
+import { forEachBackend } from './forEachBackend.js';
+
+forEachBackend('accounts', (backend) => {
+  const post = (path, body) => apiClient(backend.url).call('post', path, body);
+
+  test('a new account has no family, and its password is never sent back', async () => {
+    const aya = await newPerson(backend.url);
+    const me = await aya.get('/me');
+    assert.deepEqual(me, { user: aya.user, families: [] });
+    assert.doesNotMatch(JSON.stringify(me), /password|argon/i);
+  });
+
+  test('an address is one account however it is typed, and a password is never trimmed', async () => {
+    const { user } = await newPerson(backend.url, 'Aya', {
+      email: 'aya@example.com',
+      password: ' spaced out ',
+    });
+    for (const email of [' Aya@Example.com ', 'ａｙａ＠ｅｘａｍｐｌｅ。ｃｏｍ']) {
+      const { body } = await post('/auth/login', { email, password: ' spaced out ' });
+      assert.equal(body.user.id, user.id);
+      await assertRefused(
+        post('/auth/signup', { ...user, email, password: PASSWORD }),
+        409,
+        'emailTaken',
+      );
+    }
+    await assertRefused(
+      post('/auth/login', { ...user, password: 'spaced out' }),
+      401,
+      'wrongCredentials',
+    );
+  });
+
+  test('an unknown address is answered like a wrong password', () =>
+    assertRefused(
+      post('/auth/login', { email: 'no@example.com', password: 'x' }),
+      401,
+      'wrongCredentials',
+    ));
+
+  test('a bad sign-up names each bad field', () =>
+    assertRefused(
+      post('/auth/signup', { email: 'aya', password: 'short', displayName: '　', locale: 'fr' }),
+      400,
+      'invalid',
+      {
+        displayName: 'required',
+        email: 'badEmail',
+        password: 'tooShort',
+        locale: 'invalid',
+      },
+    ));
+
+  test('signing out ends that phone’s token and no other', async () => {
+    const first = await newPerson(backend.url);
+    const { body } = await post('/auth/login', { email: first.user.email, password: PASSWORD });
+    await first.post('/auth/logout');
+    await assertRefused(first.call('get', '/me'), 401, 'signedOut');
+    assert.equal((await apiClient(backend.url, body.token).get('/me')).user.id, first.user.id);
+  });
+});

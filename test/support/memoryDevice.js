@@ -1,0 +1,33 @@
+import { sqlConnection } from '@hibinoki/dev/browser/sqlConnection.js';
+
+function memoryStorage() {
+  const items = new Map();
+  return {
+    items,
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+    getAllKeys: async () => [...items.keys()],
+  };
+}
+
+function memoryDatabases(Database) {
+  const files = new Map();
+  return {
+    files,
+    async open(name) {
+      files.set(name, new Database(files.get(name)?.export()));
+      return sqlConnection(files.get(name));
+    },
+    remove: async (name) => void files.delete(name),
+  };
+}
+
+/** A phone in memory, for Node and Jest. `Database` is sql.js's. */
+export const memoryDevice = ({ Database, ...device }) => ({
+  language: 'en',
+  storage: memoryStorage(),
+  secrets: memoryStorage(),
+  databases: memoryDatabases(Database),
+  ...device,
+});

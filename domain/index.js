@@ -5,3 +5,5 @@ export * from './input/index.js';
 export * from './records/index.js';
 export * from './refusal.js';
 export * from './time/index.js';
+export * from './reminders/index.js';
+export * from './vaccines/index.js';

@@ -1,5 +1,6 @@
 import { databases } from './databases.js';
 import { datePicker } from './datePicker.js';
+import { notifications } from './notifications.js';
 import { tabStorage } from './tabStorage.js';
 
 /** A browser tab as a phone: the stand-in for app/src/device. */
@@ -12,4 +13,5 @@ export const device = {
   secrets: tabStorage('secrets'),
   databases,
   datePicker,
+  notifications,
 };

@@ -20,6 +20,9 @@ export const childFaults = ({ status, birthDate, dueDate }, today) =>
     ? { birthDate: birthDate ? birthDate > today && 'inFuture' : 'required' }
     : { dueDate: !dueDate && 'required', birthDate: birthDate && 'notApplicable' };
 
+/** Whether the app suggests, prompts and reminds for this child. */
+export const takesPrompts = ({ status }) => status === 'born';
+
 export const child = defineRecord({
   type: 'child',
   collection: 'children',

@@ -1,4 +1,4 @@
-export { CHILD_STATUSES, SEXES, childFaults, childInput } from './child.js';
+export { CHILD_STATUSES, SEXES, childFaults, childInput, takesPrompts } from './child.js';
 export { RELATIONS, memberIdOf, newFamilyInput, roleIn } from './family.js';
 export * from './newMember.js';
 export * from './invite.js';

@@ -1,9 +1,10 @@
 import { careEvent } from '../care/careEvent.js';
 import { child } from '../family/child.js';
 import { family, member } from '../family/family.js';
+import * as vaccineRecords from '../vaccines/records.js';
 
 /** Every kind of record that reaches the phone, by its `type`. */
-export const definitions = { family, member, child, careEvent };
+export const definitions = { family, member, child, careEvent, ...vaccineRecords };
 
 /** Whether a member may do `op` ('update', 'delete', …). Membership itself is checked before. */
 export const isAllowed = ({ type, op, record }, actor) => definitions[type].may[op](actor, record);

@@ -8,8 +8,9 @@ import { familyRoutes } from './families/routes.js';
 import { answerErrors } from './http/answerErrors.js';
 import { logRequests } from './http/logRequests.js';
 import { recordRoutes } from './records/routes.js';
+import { reminderRoutes } from './reminders/index.js';
 
-const FEATURES = [recordRoutes, accountRoutes, familyRoutes];
+const FEATURES = [recordRoutes, accountRoutes, familyRoutes, reminderRoutes];
 
 export function createApp(context) {
   const app = express();

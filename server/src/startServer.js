@@ -2,19 +2,24 @@ import { createApp } from './createApp.js';
 import { migrate } from './database/migrate.js';
 import { openDatabase } from './database/openDatabase.js';
 import { listen } from './http/listen.js';
+import { startJobs } from './jobs/startJobs.js';
 import { createMailer } from './mail/createMailer.js';
+import { reminderJobs } from './reminders/index.js';
+
+const JOBS = [...reminderJobs];
 
 const systemClock = () => new Date().toISOString();
 
 /** Migrates, then serves. Routes get all they use from `context`, so a test can hand in its own. */
-export async function startServer({ settings, log, now = systemClock }) {
+export async function startServer({ settings, log, now = systemClock, jobs = JOBS }) {
   await migrate(settings.DATABASE_URL, log);
   const db = openDatabase(settings.DATABASE_URL, log);
   const context = { settings, log, now, db, mailer: createMailer(settings) };
   const http = await listen(createApp(context), { port: settings.PORT, host: settings.HOST });
+  const worker = await startJobs(jobs, context);
 
   const stop = async () => {
-    await http.close();
+    await Promise.all([http.close(), worker.stop()]);
     await db.close();
   };
   let stopping;

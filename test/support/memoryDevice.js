@@ -1,4 +1,5 @@
 import { sqlConnection } from '@hibinoki/dev/browser/sqlConnection.js';
+import { memoryNotifications } from './memoryNotifications.js';
 
 function memoryStorage() {
   const items = new Map();
@@ -29,5 +30,6 @@ export const memoryDevice = ({ Database, ...device }) => ({
   storage: memoryStorage(),
   secrets: memoryStorage(),
   databases: memoryDatabases(Database),
+  notifications: memoryNotifications(),
   ...device,
 });

@@ -23,7 +23,14 @@ export async function startTestServer() {
   const clock = createClock();
   const logLines = [];
   const log = pino({}, { write: (line) => logLines.push(line) });
-  const stack = await startLocalStack({ databaseUrl: database.url, mediaDir, log, now: clock.now });
+  const stack = await startLocalStack({
+    databaseUrl: database.url,
+    mediaDir,
+    log,
+    now: clock.now,
+    // A test runs a job itself, at a moment of its choosing.
+    jobs: [],
+  });
 
   async function close() {
     await stack.close();

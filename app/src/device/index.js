@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { databases } from './databases.js';
 import { datePicker } from './datePicker.js';
+import { notifications } from './notifications.js';
 import { secrets } from './secrets.js';
 
 /** Everything that the app asks of the phone itself. */
@@ -14,4 +15,5 @@ export const device = {
   secrets,
   databases,
   datePicker,
+  notifications,
 };

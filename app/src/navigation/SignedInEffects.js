@@ -2,11 +2,12 @@ import { useFamily } from '../hooks/useFamily.js';
 import { usePendingInvite } from '../hooks/usePendingInvite.js';
 import { usePolling } from '../hooks/usePolling.js';
 import { useWakeSignals } from '../hooks/useWakeSignals.js';
+import { ReminderEffects } from '../screens/reminders/index.js';
 
-/** What runs while someone is signed in. It draws nothing, so its updates redraw nothing. */
+/** What runs while someone is signed in. It sits beside the screens, so its updates redraw none. */
 export const SignedInEffects = () => {
   usePolling(useFamily());
   useWakeSignals();
   usePendingInvite();
-  return null;
+  return <ReminderEffects />;
 };

@@ -2,15 +2,19 @@
 // those that cover it: editors and whatever else needs the keyboard or the whole screen.
 import { LogScreen, careScreens } from './care/index.js';
 import { familyScreens } from './family/index.js';
+import { HealthScreen } from './health/HealthScreen.js';
 import { HomeScreen } from './home/HomeScreen.js';
 import { MoreScreen } from './more/MoreScreen.js';
+import { reminderScreens } from './reminders/index.js';
 import { syncScreens } from './sync/index.js';
+import { vaccineScreens } from './vaccines/index.js';
 
-const FEATURES = [careScreens, familyScreens, syncScreens];
+const FEATURES = [careScreens, familyScreens, reminderScreens, syncScreens, vaccineScreens];
 
 export const TABS = [
   { name: 'Home', icon: 'home', screen: HomeScreen },
   { name: 'Log', icon: 'chart-timeline-variant', screen: LogScreen },
+  { name: 'Health', icon: 'heart-pulse', screen: HealthScreen },
   { name: 'More', icon: 'dots-horizontal', screen: MoreScreen, needsNoChild: true },
 ];
 

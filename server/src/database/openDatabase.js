@@ -58,5 +58,5 @@ export function openDatabase(databaseUrl, log) {
     }
   }
 
-  return { ...queriesOn(pool), transaction, close: () => pool.end() };
+  return { ...queriesOn(pool), pool, transaction, close: () => pool.end() };
 }

@@ -1,0 +1,1 @@
+export default { tabs: { Health: '健康' } };

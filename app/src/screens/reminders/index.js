@@ -1,0 +1,2 @@
+export const reminderScreens = {};
+export const ReminderEffects = () => null;

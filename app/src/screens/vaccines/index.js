@@ -1,0 +1,2 @@
+export const vaccineScreens = {};
+export const useVaccineNotices = () => [];

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { MINUTE_MS, startOfDayIn, toInstant } from '@hibinoki/domain';
+import { MINUTE_MS, SIDES, startOfDayIn, toInstant } from '@hibinoki/domain';
 
 // A three-month-old's day: the hour of each feed, and the minutes awake and then asleep after it.
 const ROUNDS = [
@@ -20,6 +20,14 @@ export function careDay(date, timeZone) {
   const midnight = Date.parse(startOfDayIn(date, timeZone));
   const at = (minute) => toInstant(midnight + minute * MINUTE_MS);
 
+  const bottle = () => ({ feedKind: 'formula', amountMl: 100 + 20 * roll(4) });
+  const nursing = () => ({
+    feedKind: 'breast',
+    side: SIDES[roll(2)],
+    leftSeconds: 300 + roll(240),
+    rightSeconds: 300 + roll(240),
+  });
+
   const rounds = ROUNDS.flatMap(({ hour, awake, asleep }, round) => {
     const fed = Math.round(hour * 60) + roll(25) - 12;
     const diaper = (minute) => ({
@@ -28,7 +36,7 @@ export function careDay(date, timeZone) {
       diaperKind: ['wet', 'wet', 'wet', 'dirty', 'both'][roll(5)],
     });
     return [
-      { type: 'feed', startAt: at(fed), amountMl: round % 2 === 0 ? 100 + 20 * roll(4) : null },
+      { type: 'feed', startAt: at(fed), ...(round % 2 === 0 ? bottle() : nursing()) },
       diaper(fed + 20),
       ...(awake >= 80 && roll(4) > 0 ? [diaper(fed + 70)] : []),
       { type: 'sleep', startAt: at(fed + awake), endAt: at(fed + awake + asleep - roll(20)) },

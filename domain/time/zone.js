@@ -9,6 +9,10 @@ export const isTimeZone = (name) => IANAZone.isValidZone(name);
 
 export const toInstant = (moment) => new Date(moment).toISOString();
 
+/** Whole minutes, and never fewer than none: another phone's clock may run ahead. */
+export const minutesBetween = (from, to) =>
+  Math.max(0, Math.floor((new Date(to) - new Date(from)) / MINUTE_MS));
+
 const inZone = (moment, zone) => DateTime.fromJSDate(new Date(moment), { zone });
 
 /** `moment` is an instant, a Date or epoch milliseconds. */

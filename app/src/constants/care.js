@@ -5,3 +5,5 @@ export const CARE_LOOK = {
   bath: { icon: 'bathtub', tone: 'teal' },
   temp: { icon: 'thermometer', tone: 'rose' },
 };
+
+export const HOUR_MARKS = [0, 6, 12, 18, 24];

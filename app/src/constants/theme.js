@@ -18,6 +18,7 @@ export const PALETTES = {
     violet: '#5B4BB7',
     teal: '#0B6F7A',
     red: '#C62828',
+    chart: { amber: '#F0B66F', green: '#8FD19A', violet: '#B7ACF5' },
     tint: {
       muted: '#F4F6FB',
       blue: '#E6F0FC',
@@ -46,6 +47,7 @@ export const PALETTES = {
     violet: '#B7ACF5',
     teal: '#7CCFD9',
     red: '#FF9C94',
+    chart: { amber: '#C28D4B', green: '#5FA56C', violet: '#7568C9' },
     tint: {
       muted: '#1C2031',
       blue: '#243650',

@@ -1,7 +1,8 @@
-import { CareEditorScreen } from './CareEditorScreen.js';
+import { CareEditorScreen } from './editor/CareEditorScreen.js';
 
-export { CareDock } from './CareDock.js';
-export { LogScreen } from './LogScreen.js';
+export { CareDock } from './dock/CareDock.js';
+export { LogScreen } from './log/LogScreen.js';
 export { TodayCard } from './TodayCard.js';
+export { useCareNotices } from './useCareNotices.js';
 
 export const careScreens = { full: { CareEditor: CareEditorScreen } };

@@ -2,11 +2,11 @@ import { TEMPERATURE_LIMITS, typedTemperature } from '@hibinoki/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppDialog, AppText, Icon, Touchable } from '../../components/index.js';
-import { RADIUS, SPACE, TARGET } from '../../constants/theme.js';
-import { useColors } from '../../hooks/useColors.js';
-import { useOneAtATime } from '../../hooks/useOneAtATime.js';
-import { faultText } from '../../utils/errorText.js';
+import { AppDialog, AppText, Icon, Touchable } from '../../../components/index.js';
+import { RADIUS, SPACE, TARGET } from '../../../constants/theme.js';
+import { useColors } from '../../../hooks/useColors.js';
+import { useOneAtATime } from '../../../hooks/useOneAtATime.js';
+import { faultText } from '../../../utils/errorText.js';
 
 const ERASE = 'erase';
 const KEYS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '.', '0', ERASE];

@@ -29,7 +29,14 @@ export function instantAt(date, time, timeZone) {
   return toInstant(Math.min(...readings.map((reading) => reading.toMillis())));
 }
 
-export const startOfDayIn = (date, timeZone) => instantAt(date, '00:00', timeZone);
+// Every redraw of a total asks for the same few midnights, and each Intl call is slow on a phone.
+const midnights = new Map();
+
+export function startOfDayIn(date, timeZone) {
+  const key = `${date} ${timeZone}`;
+  if (!midnights.has(key)) midnights.set(key, instantAt(date, '00:00', timeZone));
+  return midnights.get(key);
+}
 
 /** The first and last instant of a run of dates. */
 export const instantsOfDates = ({ from, to, timeZone }) => ({

@@ -1,0 +1,49 @@
+import { COURSES, courseCodeOf, doseKeyOf, vaccineOf } from './catalogue.js';
+import { earliest, schoolYearOf } from './counting.js';
+
+function toDose(record) {
+  const { childId, vaccineCode, doseNo, name, plannedOn, doneOn } = record;
+  const date = doneOn ?? plannedOn ?? null;
+  const takesSeason = date && vaccineOf(vaccineCode)?.yearly;
+  const season = record.season ?? (takesSeason ? schoolYearOf(date) : null);
+  const dose = { childId, vaccineCode, doseNo, season, name, plannedOn, doneOn, date };
+  return { ...dose, key: doseKeyOf(dose), isSkipped: !date, record };
+}
+
+const weightOf = ({ doneOn, plannedOn }) => (doneOn ? 2 : Number(Boolean(plannedOn)));
+
+function placeInList({ vaccineCode }) {
+  const at = COURSES.findIndex(({ code }) => code === courseCodeOf(vaccineCode));
+  return at < 0 ? COURSES.length : at;
+}
+
+/**
+ * The doses that a child's rows stand for, each with its `record` and its `date`. A row that was
+ * emptied counts for nothing. Of two products in one place, done beats planned beats skipped.
+ */
+export function recordedDoses(records) {
+  const weakestFirst = records
+    .filter(({ doneOn, plannedOn, skipped }) => doneOn || plannedOn || skipped)
+    .map(toDose)
+    .sort((a, b) => weightOf(a) - weightOf(b));
+  const standing = new Map(weakestFirst.map((dose) => [dose.key, dose]));
+  return [...standing.values()].sort(
+    (a, b) => placeInList(a) - placeInList(b) || a.doseNo - b.doseNo,
+  );
+}
+
+/** `[{ date, doses }]`, soonest first, leaving out the doses that have no such date. */
+export function groupedBy(dateName, doses) {
+  const dates = [...new Set(doses.map((dose) => dose[dateName]))].filter(Boolean).sort();
+  return dates.map((date) => ({ date, doses: doses.filter((dose) => dose[dateName] === date) }));
+}
+
+/** Doses that are planned for one day and not yet given: `[{ date, time, doses }]`. */
+export function appointmentsOf(records) {
+  const waiting = recordedDoses(records).filter(({ doneOn }) => !doneOn);
+  return groupedBy('plannedOn', waiting).map(({ date, doses }) => ({
+    date,
+    time: earliest(doses.map(({ record }) => record.plannedTime)),
+    doses,
+  }));
+}

@@ -1,1 +1,3 @@
 export * from './credentials.js';
+export * from './mailCode.js';
+export * from './profile.js';

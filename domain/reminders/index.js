@@ -1,1 +1,3 @@
-export {};
+export * from './planReminders.js';
+export * from './reminderMail.js';
+export * from './sources.js';

@@ -1,5 +1,5 @@
 // What a family is offered when it records something that the schedule did not suggest.
-import { COURSES, courseKeyOf, productsOf, vaccineOf } from './catalogue.js';
+import { COURSES, courseKeyOf, isRoutine, productsOf, vaccineOf } from './catalogue.js';
 import { schoolYearOf } from './counting.js';
 import { courseOf, newDose } from './course.js';
 import { DOSE_NO_LIMITS } from './doseInput.js';
@@ -15,25 +15,24 @@ function courseDosesOn(date, child, vaccine, recorded) {
   return steps.map(({ dose }) => dose);
 }
 
-/** For a day in the paper book: each course's `likely` next dose, and `all` that are not given. */
+/** Every dose not yet given. On a day in the paper book, each open course's next one `isLikely`. */
 export function dosesToCopy(child, records, date) {
   const recorded = recordedDoses(records);
-  const likely = COURSES.filter(({ code }) => isUsualFor(child, code)).flatMap((vaccine) => {
+  return COURSES.flatMap((vaccine) => {
     const next = courseDosesOn(date, child, vaccine, recorded).find(
       ({ doneOn, lastOn }) => !doneOn && !(lastOn < date),
     );
-    return next?.ofAgeOn <= date ? next : [];
-  });
+    const likelyKey = isUsualFor(child, vaccine.code) && next?.ofAgeOn <= date && next.key;
+    const length = Math.max(
+      ...productsOf(vaccine.code).map((code) => vaccineOf(code).rules?.length ?? 0),
+    );
+    const slot = { vaccineCode: vaccine.code, season: seasonOf(vaccine, date) };
 
-  const all = COURSES.flatMap((vaccine) => {
-    const lengths = productsOf(vaccine.code).map((code) => vaccineOf(code).rules?.length ?? 0);
-    return Array.from({ length: Math.max(...lengths) }, (_, at) => {
-      const slot = { vaccineCode: vaccine.code, doseNo: at + 1, season: seasonOf(vaccine, date) };
-      const dose = newDose(child, slot);
-      return recorded.find(({ key }) => key === dose.key) ?? dose;
-    });
+    return Array.from({ length }, (_, at) => newDose(child, { ...slot, doseNo: at + 1 }))
+      .map((dose) => recorded.find(({ key }) => key === dose.key) ?? dose)
+      .filter(({ doneOn }) => !doneOn)
+      .map((dose) => ({ ...dose, isLikely: dose.key === likelyKey }));
   });
-  return { likely, all: all.filter(({ doneOn }) => !doneOn) };
 }
 
 /** The next dose of each vaccine that is given on request, and of the family's custom ones. */
@@ -48,8 +47,7 @@ export function dosesToAdd(child, records, today) {
     .map(({ vaccineCode, name, doseNo }) =>
       newDose(child, { vaccineCode, name, doseNo: doseNo + 1 }),
     );
-  const isVoluntary = ({ vaccineCode }) => vaccineOf(vaccineCode).category === 'voluntary';
-  return [...following, ...listed.sort((a, b) => isVoluntary(b) - isVoluntary(a))];
+  return [...following, ...listed.sort((a, b) => isRoutine(a) - isRoutine(b))];
 }
 
 /** The products that a dose may have been given with. The family is asked if there are several. */

@@ -23,7 +23,9 @@ export const givenDoseInput = field.object({ doneOn: field.date, lot, vaccineCod
 export const customVaccineInput = field.object({
   name: field.line(NAME_LIMITS.max),
   doseNo: field.typedNumber(doseNo, ['回', '回目']),
-  isGiven: field.boolean,
+  dateName: field.oneOf(['plannedOn', 'doneOn']),
+  plannedOn: field.optional(field.date),
+  doneOn: field.optional(field.date),
 });
 
 export const UNPLANNED = { plannedOn: null, plannedTime: null };
@@ -74,4 +76,9 @@ export function givenDosesPosts(doses, form, { child, records }) {
       skipped: false,
     }),
   );
+}
+
+export function customVaccinePosts(slot, { dateName, ...form }) {
+  refuseFaults({ [dateName]: !form[dateName] && 'required' });
+  return dosePosts({ ...form, ...slot }, { [dateName]: form[dateName] });
 }

@@ -6,11 +6,10 @@ export {
   vaccineSheetOf,
 } from './catalogue.js';
 export * from './choices.js';
-export { newDose } from './course.js';
 export * from './doseForms.js';
 export { DOSE_NO_LIMITS, LOT_LIMITS } from './doseInput.js';
 export { dosesIn, dosesSkippedWith, pregnancyVaccine, vaccinationsOf } from './overview.js';
-export { appointmentsOf, recordedDoses } from './recordedDoses.js';
+export { appointmentsOf, doseOf } from './recordedDoses.js';
 export { vaccineSchedule } from './vaccineSchedule.js';
 export * from './warnings.js';
 export * from './wording.js';

@@ -1,7 +1,8 @@
 import { COURSES, courseCodeOf, doseKeyOf, vaccineOf } from './catalogue.js';
 import { earliest, schoolYearOf } from './counting.js';
 
-function toDose(record) {
+/** A row as the schedule sees it: with its `key`, and the `date` that it counts from. */
+export function doseOf(record) {
   const { childId, vaccineCode, doseNo, name, plannedOn, doneOn } = record;
   const date = doneOn ?? plannedOn ?? null;
   const takesSeason = date && vaccineOf(vaccineCode)?.yearly;
@@ -18,13 +19,13 @@ function placeInList({ vaccineCode }) {
 }
 
 /**
- * The doses that a child's rows stand for, each with its `record` and its `date`. A row that was
- * emptied counts for nothing. Of two products in one place, done beats planned beats skipped.
+ * The doses that a child's rows stand for. A row that was emptied counts for nothing. Of two
+ * products in one place, done beats planned beats skipped.
  */
 export function recordedDoses(records) {
   const weakestFirst = records
     .filter(({ doneOn, plannedOn, skipped }) => doneOn || plannedOn || skipped)
-    .map(toDose)
+    .map(doseOf)
     .sort((a, b) => weightOf(a) - weightOf(b));
   const standing = new Map(weakestFirst.map((dose) => [dose.key, dose]));
   return [...standing.values()].sort(

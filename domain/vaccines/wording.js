@@ -1,5 +1,5 @@
 // Plain functions of the language: mail and a page for the doctor need them outside the app's own.
-import { vaccineOf } from './catalogue.js';
+import { VACCINE_DATA, vaccineOf } from './catalogue.js';
 
 const WORDS = {
   ja: {
@@ -19,6 +19,11 @@ const WORDS = {
 /** A listed vaccine's 'name', 'product' or 'text'. */
 export const vaccineWords = (code, part, language) =>
   vaccineOf(code)?.[part + WORDS[language].suffix];
+
+export const vaccineNames = (language) =>
+  Object.fromEntries(
+    VACCINE_DATA.vaccines.map(({ code }) => [code, vaccineWords(code, 'name', language)]),
+  );
 
 /** Such as "5-in-1, dose 2", for a dose or its record. */
 export function doseTitle({ vaccineCode, doseNo, season, name }, language) {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   emailTaken,
   parseInput,
+  profileInput,
   roleIn,
   signInInput,
   signUpInput,
@@ -38,7 +39,13 @@ export function accountCalls(state) {
     'POST /auth/signup'({ body }) {
       const { password, ...details } = parseInput(signUpInput, body);
       if (accounts.has(details.email)) throw emailTaken();
-      const user = { id: randomUUID(), ...details, createdAt: now() };
+      const user = {
+        id: randomUUID(),
+        ...details,
+        createdAt: now(),
+        emailConfirmed: false,
+        reminderMail: null,
+      };
       accounts.set(user.email, { user, password });
       return signIn(user);
     },
@@ -57,5 +64,9 @@ export function accountCalls(state) {
       const user = userOf(state, request);
       return { user, families: familiesOf(state, user) };
     },
+
+    'PATCH /me': (request) => ({
+      user: Object.assign(userOf(state, request), parseInput(profileInput, request.body)),
+    }),
   };
 }

@@ -1,8 +1,8 @@
-import { parseInput, signInInput, signUpInput } from '@hibinoki/domain';
+import { parseInput, profileInput, signInInput, signUpInput } from '@hibinoki/domain';
 import { familiesOf } from '../families/families.js';
 import { createGuessLimit } from '../throttle.js';
 import { endSignIn, requireSignIn, startSignIn, tokenHashOf } from './signIns.js';
-import { checkCredentials, createUser, findUser } from './users.js';
+import { checkCredentials, createUser, findUser, updateProfile } from './users.js';
 
 export function accountRoutes(app, context) {
   const { db, now } = context;
@@ -29,5 +29,9 @@ export function accountRoutes(app, context) {
 
   app.get('/me', signedIn, async ({ userId }, response) => {
     response.json({ user: await findUser(db, userId), families: await familiesOf(db, userId) });
+  });
+
+  app.patch('/me', signedIn, async ({ userId, body }, response) => {
+    response.json({ user: await updateProfile(db, userId, parseInput(profileInput, body)) });
   });
 }

@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { emailTaken, wrongCredentials } from '@hibinoki/domain';
 import { hash, verify } from '@node-rs/argon2';
 
-const USER = 'id, email, display_name AS "displayName", locale, created_at AS "createdAt"';
+export const USER = `
+  id, email, display_name AS "displayName", locale, created_at AS "createdAt",
+  email_confirmed AS "emailConfirmed", reminder_mail AS "reminderMail"`;
 
 export const findUser = (db, id) => db.one(`SELECT ${USER} FROM users WHERE id = $1`, [id]);
 
@@ -15,6 +17,13 @@ export async function createUser(db, { email, password, displayName, locale }, n
   if (!user) throw emailTaken();
   return user;
 }
+
+export const updateProfile = (db, id, { locale, reminderMail }) =>
+  db.one(
+    `UPDATE users SET locale = coalesce($2, locale), reminder_mail = coalesce($3, reminder_mail)
+     WHERE id = $1 RETURNING ${USER}`,
+    [id, locale, reminderMail],
+  );
 
 export async function checkCredentials(db, { email, password }) {
   const found = await db.one(

@@ -1,3 +1,4 @@
+import { requestCode } from '../../../test/support/mailCodes.js';
 import { PASSWORD, newEmail } from '../../../test/support/people.js';
 import { ANYONE, SIGNED_IN } from '../accessRows.js';
 
@@ -20,4 +21,13 @@ export default {
     request: () => ['/auth/logout'],
   },
   'GET /me': { statuses: SIGNED_IN, request: () => ['/me'] },
+  'PATCH /me': { statuses: SIGNED_IN, request: () => ['/me', { reminderMail: true }] },
+  'POST /me/email/code': { statuses: SIGNED_IN, request: () => ['/me/email/code'] },
+  'POST /me/email/confirm': {
+    statuses: SIGNED_IN,
+    request: async ({ server }, caller) => [
+      '/me/email/confirm',
+      { code: caller.user && (await requestCode(server, caller)) },
+    ],
+  },
 };

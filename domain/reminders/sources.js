@@ -1,0 +1,5 @@
+import { appointmentReminders } from './appointmentReminders.js';
+import { bookingReminders } from './bookingReminders.js';
+
+/** Everything that reminds, each with a switch of its own. See docs/reminders.md. */
+export const REMINDER_SOURCES = [appointmentReminders, bookingReminders];

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { openAccount } from './openAccount.js';
 
 const CREDENTIALS = 'credentials';
@@ -11,6 +12,9 @@ export function createAuth(shared) {
   const store = createStore(() => ({ ...nobody, status: 'starting' }));
   // One account has closed completely before the next one opens.
   const inTurn = pLimit(1);
+
+  const saveCredentials = (credentials) =>
+    device.secrets.setItem(CREDENTIALS, JSON.stringify(credentials));
 
   const close = (account, { wasExpired }) =>
     inTurn(async () => {
@@ -43,9 +47,18 @@ export function createAuth(shared) {
     restore,
 
     async signIn({ token, user }) {
-      await inTurn(() => device.secrets.setItem(CREDENTIALS, JSON.stringify({ token, user })));
+      await inTurn(() => saveCredentials({ token, user }));
       await restore();
     },
+
+    /** Keeps what the server last said of the signed-in person, for a launch with no signal. */
+    keepUser: (user) =>
+      inTurn(async () => {
+        if (store.getState().user?.id !== user.id || shallow(store.getState().user, user)) return;
+        store.setState({ user });
+        const { token } = JSON.parse(await device.secrets.getItem(CREDENTIALS));
+        await saveCredentials({ token, user });
+      }),
 
     async signOut() {
       const { account } = store.getState();

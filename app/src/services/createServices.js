@@ -5,6 +5,7 @@ import { folderIn } from '../stores/folderIn.js';
 import { createPromptStore } from '../stores/promptStore.js';
 import { createSavedStore } from '../stores/savedStore.js';
 import { createAuth } from './createAuth.js';
+import { createReminders } from './reminders/createReminders.js';
 
 /** All that the app does besides drawing. Built outside React: a background launch mounts none. */
 export function createServices(device) {
@@ -15,6 +16,8 @@ export function createServices(device) {
     appearance: 'system',
     childId: null,
     inviteCode: null,
+    mutedReminders: [],
+    wasAskedToNotify: false,
   });
   preferences.store.subscribe((chosen) => {
     if (chosen.language !== i18n.language) i18n.changeLanguage(chosen.language);
@@ -26,5 +29,6 @@ export function createServices(device) {
 
   const shared = { device, i18n, preferences, queryClient, prompts: createPromptStore() };
   const auth = createAuth(shared);
-  return { ...shared, auth, publicApi: createApi(device), started: auth.restore() };
+  const reminders = createReminders({ ...shared, auth });
+  return { ...shared, auth, reminders, publicApi: createApi(device), started: auth.restore() };
 }

@@ -1,1 +1,1 @@
-export default { tabs: { Health: 'Health' } };
+export default { tabs: { Health: 'Health' }, health: { noneYet: 'None yet' } };

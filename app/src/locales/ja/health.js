@@ -1,1 +1,1 @@
-export default { tabs: { Health: '健康' } };
+export default { tabs: { Health: '健康' }, health: { noneYet: 'まだありません' } };

@@ -12,6 +12,7 @@ import { useToday } from '../../hooks/useClock.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useSignOut } from '../../hooks/useSignOut.js';
+import { ConfirmEmailRow } from '../reminders/index.js';
 
 export const MoreScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -26,6 +27,13 @@ export const MoreScreen = ({ navigation }) => {
       <ScreenScroll>
         <CardList>
           <Row icon="account" title={user.displayName} detail={user.email} />
+          {!user.emailConfirmed && <ConfirmEmailRow />}
+          <Row
+            icon="bell-outline"
+            tone="amber"
+            title={t('reminders.title')}
+            onPress={() => navigation.navigate('Reminders')}
+          />
         </CardList>
         <CardList title={family.name}>
           {family.children.map((child) => (

@@ -1,0 +1,52 @@
+import { UNPLANNED, appointmentInput, appointmentPosts, dosePosts } from '@hibinoki/domain';
+import { useTranslation } from 'react-i18next';
+import { Card, DateField, EditorScreen, TimeField } from '../../components/index.js';
+import { useToday } from '../../hooks/useClock.js';
+import { useEditor } from '../../hooks/useEditor.js';
+import { useFieldWords } from '../../hooks/useFieldWords.js';
+import { useSaveDoses } from '../../hooks/useVaccinations.js';
+import { DoseChecklist } from './DoseChecklist.js';
+import { useVaccineWords } from './useVaccineWords.js';
+
+/** Plans or moves its route's `doses`, which are as they were seen, from a `date` and `time`. */
+export const AppointmentEditorScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const today = useToday();
+  const field = useFieldWords('dose');
+  const words = useVaccineWords();
+  const save = useSaveDoses();
+  const { doses, date = null, time = null } = route.params;
+  const isBooked = doses.some(({ plannedOn }) => plannedOn);
+  const editor = useEditor({
+    schema: appointmentInput,
+    values: { plannedOn: date, plannedTime: time, ticked: doses.map(({ key }) => key) },
+    save: (form) => save(appointmentPosts(doses, form)),
+  });
+  const deletion = isBooked && {
+    title: t('vaccines.unplan'),
+    question: t('vaccines.unplanQuestion'),
+    message: t('vaccines.unplanMessage', { doses: words.doses(doses) }),
+    remove: () => save(doses.flatMap((dose) => dosePosts(dose, UNPLANNED))),
+  };
+
+  return (
+    <EditorScreen
+      title={isBooked ? t('vaccines.changePlan') : t('vaccines.planOne')}
+      editor={editor}
+      deletion={deletion}
+    >
+      <Card>
+        <DateField {...field('plannedOn')} min={today} />
+        <TimeField {...field('plannedTime')} isOptional />
+      </Card>
+      <Card>
+        <DoseChecklist
+          label={t('vaccines.toBeGiven')}
+          hint={isBooked && doses.length > 1 ? t('vaccines.untickedStay') : undefined}
+          doses={doses}
+          dateName="plannedOn"
+        />
+      </Card>
+    </EditorScreen>
+  );
+};

@@ -1,0 +1,76 @@
+import { VACCINE_ADVICE } from '@hibinoki/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppButton,
+  Banner,
+  Card,
+  QueryState,
+  ScreenFrame,
+  ScreenScroll,
+} from '../../components/index.js';
+import { useFamily } from '../../hooks/useFamily.js';
+import { useVaccinations } from '../../hooks/useVaccinations.js';
+import { AppointmentCard } from './AppointmentCard.js';
+import { DoneCard } from './DoneList.js';
+import { Passage } from './Passage.js';
+import { useVaccineWords } from './useVaccineWords.js';
+
+const Day = ({ date, appointments, given }) => {
+  const { t, i18n } = useTranslation();
+  const words = useVaccineWords();
+  // The screen follows the doses that it opened with, when they are moved or given.
+  const [opened] = useState(appointments.find((appointment) => appointment.date === date));
+  const belongs = (group) =>
+    group.date === date ||
+    group.doses.some(({ key }) => opened?.doses.some((dose) => dose.key === key));
+  const [waiting, done] = [appointments.filter(belongs), given.filter(belongs)];
+
+  return (
+    <>
+      {waiting.length + done.length === 0 && (
+        <Banner text={t('vaccines.nothingOn', { date: words.day(date) })} />
+      )}
+      {waiting.map((appointment) => (
+        <AppointmentCard key={appointment.date} appointment={appointment} />
+      ))}
+      {done.map((day) => (
+        <DoneCard key={day.date} {...day} />
+      ))}
+      <Card>
+        {(done.length > 0 && waiting.length === 0 ? ['afterwards'] : ['bring', 'notToday']).map(
+          (topic) => (
+            <Passage
+              key={topic}
+              title={t(`vaccines.sheet.${topic}`)}
+              texts={[VACCINE_ADVICE[topic][i18n.language]]}
+            />
+          ),
+        )}
+      </Card>
+    </>
+  );
+};
+
+/** One day's vaccinations for the open child. Its route takes the `date`. */
+export const AppointmentScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { child } = useFamily();
+  const { query, vaccinations } = useVaccinations();
+  const { date } = route.params;
+
+  return (
+    <ScreenFrame title={t('vaccines.titleFor', { name: child.name })}>
+      <ScreenScroll>
+        <QueryState query={query}>
+          {() => <Day key={`${child.id} ${date}`} date={date} {...vaccinations} />}
+        </QueryState>
+        <AppButton
+          kind="card"
+          title={t('vaccines.seeAll')}
+          onPress={() => navigation.navigate('Vaccinations')}
+        />
+      </ScreenScroll>
+    </ScreenFrame>
+  );
+};

@@ -1,0 +1,100 @@
+import {
+  VACCINE_ADVICE,
+  VACCINE_DATA,
+  vaccineOf,
+  vaccineSheetOf,
+  vaccineWords,
+} from '@hibinoki/domain';
+import { openURL } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Banner, Choice, ChoiceGroup, Pill } from '../../components/index.js';
+import { SPACE } from '../../constants/theme.js';
+import { useAttempt } from '../../hooks/useAttempt.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { Passage } from './Passage.js';
+
+const TOPICS = [
+  'schedule',
+  'reactions',
+  'seeDoctor',
+  'emergency',
+  'beforehand',
+  'notToday',
+  'afterwards',
+];
+const URGENT = ['seeDoctor', 'emergency'];
+
+const siteOf = (address) => new URL(address).hostname.replace(/^www\./, '');
+
+export const VaccineFacts = ({ code }) => {
+  const { t, i18n } = useTranslation();
+  const format = useFormat();
+  const attempt = useAttempt();
+  const { language } = i18n;
+  const { nameJa, category, kind } = vaccineOf(code);
+  const sheet = vaccineSheetOf(code);
+  // The general advice is about a child, so the mother's own vaccine goes without it.
+  const advice = vaccineOf(code).daysBeforeDueDate ? { sources: [] } : VACCINE_ADVICE;
+  const { reviewer, reviewedOn } = VACCINE_DATA.review;
+
+  return (
+    <>
+      {language !== 'ja' && (
+        <AppText selectable>{t('vaccines.sheet.onForms', { name: nameJa })}</AppText>
+      )}
+      <View style={styles.pills}>
+        <Pill
+          tone={category === 'routine' ? 'green' : 'violet'}
+          text={t(`vaccines.categories.${category}`)}
+        />
+        {kind && <Pill text={t(`vaccines.kinds.${kind}`)} />}
+      </View>
+      <Banner
+        tone={reviewer ? 'green' : 'amber'}
+        icon="stethoscope"
+        text={
+          reviewer
+            ? t('vaccines.sheet.reviewed', { reviewer, date: format.date(reviewedOn, 'asOf') })
+            : t('vaccines.sheet.notReviewed')
+        }
+      />
+      <Passage
+        title={t('vaccines.sheet.prevents')}
+        texts={[vaccineWords(code, 'text', language)]}
+      />
+      {TOPICS.map((topic) => (
+        <Passage
+          key={topic}
+          title={t(`vaccines.sheet.${topic}`)}
+          tone={URGENT.includes(topic) ? 'red' : 'blue'}
+          texts={[sheet[topic]?.[language], advice[topic]?.[language]]}
+        />
+      ))}
+      <Passage title={t('vaccines.sheet.relief')} texts={[advice.relief?.[category][language]]} />
+      <Passage
+        title={t('vaccines.sheet.sources')}
+        texts={[
+          t('vaccines.sheet.asOf', { date: format.date(VACCINE_DATA.asOf, 'asOf') }),
+          VACCINE_ADVICE.basis[language],
+        ]}
+      />
+      <ChoiceGroup role="group" label={t('vaccines.sheet.sources')}>
+        {[...sheet.sources, ...advice.sources].map((address) => (
+          <Choice
+            key={address}
+            role="button"
+            icon="open-in-new"
+            title={siteOf(address)}
+            onPress={() => attempt(() => openURL(address))}
+          />
+        ))}
+      </ChoiceGroup>
+      <AppText bold>{t('vaccines.sheet.askAnyTime')}</AppText>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+});

@@ -1,9 +1,9 @@
 import { notificationCentre } from './notificationCentre.js';
 import { addNotificationShade } from './notificationShade.js';
 
-const draw = addNotificationShade({ onTap: (notice) => notifications.tap(notice) });
+const draw = addNotificationShade({ onTap: (notice) => centre.tap(notice) });
 
-export const notifications = notificationCentre({
+const centre = notificationCentre({
   saved: JSON.parse(sessionStorage.getItem('notifications')),
   answer: () => window.confirm('Allow Hibinoki to send you notifications?'),
   onChange(state) {
@@ -12,5 +12,12 @@ export const notifications = notificationCentre({
   },
 });
 
-draw(notifications.state);
-setInterval(notifications.deliverDue, 1000);
+draw(centre.state);
+setInterval(centre.deliverDue, 1000);
+
+export const notifications = {
+  ...centre,
+  // On a phone, the app comes back to the front after Settings.
+  openSettings: () =>
+    centre.openSettings().then(() => document.dispatchEvent(new Event('visibilitychange'))),
+};

@@ -6,7 +6,8 @@ export async function seedVaccines({ mother, father, baby, brother, today }) {
   const firstVisit = followSchedule(baby, plusDays(today, -14)).map((dose, at) => ({
     ...dose,
     vaccineCode: dose.vaccineCode.replace('rota1', 'rota5'),
-    plannedOn: dose.doneOn,
+    plannedOn: plusDays(today, -26),
+    doneOn: plusDays(today, -26),
     lot: `HB${2041 + at * 317}`,
   }));
   for (const dose of firstVisit) await mother.create('/doses', dose);

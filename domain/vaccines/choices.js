@@ -38,7 +38,8 @@ export function dosesToCopy(child, records, date) {
 /** The next dose of each vaccine that is given on request, and of the family's custom ones. */
 export function dosesToAdd(child, records, today) {
   const recorded = recordedDoses(records);
-  const listed = COURSES.filter((vaccine) => isOnRequest(vaccine, child)).flatMap(
+  const isOffered = (vaccine) => isOnRequest(vaccine, child) && isUsualFor(child, vaccine.code);
+  const listed = COURSES.filter(isOffered).flatMap(
     (vaccine) => courseDosesOn(today, child, vaccine, recorded).find(({ date }) => !date) ?? [],
   );
   const custom = recorded.filter(({ vaccineCode }) => !vaccineOf(vaccineCode));

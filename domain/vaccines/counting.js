@@ -1,22 +1,28 @@
 // Ages and intervals as Japan's rules count them, which is not as a date library does.
-import { plusDays, plusMonths } from '../time/index.js';
+// A schedule counts hundreds of them, so this works on a date's three numbers and parses nothing.
+import { DAY_MS } from '../time/index.js';
 
-export const earliest = (dates) => dates.filter(Boolean).sort()[0] ?? null;
-export const latest = (dates) => dates.filter(Boolean).sort().at(-1) ?? null;
+export const earliest = (dates) =>
+  dates.reduce((first, date) => (date && !(first < date) ? date : first), null);
+export const latest = (dates) =>
+  dates.reduce((last, date) => (date && !(last > date) ? date : last), null);
 
-const hasSameDayNumber = (a, b) => a.slice(8) === b.slice(8);
+const twoDigits = (number) => (number < 10 ? `0${number}` : number);
 
-/** An age is reached the day before its anniversary, or on the last day of a month without one. */
-function ageReachedOn(birthDate, months) {
-  const anniversary = plusMonths(birthDate, months);
-  return hasSameDayNumber(anniversary, birthDate) ? plusDays(anniversary, -1) : anniversary;
+/** Months end on the same day number, or on the 1st after a month that has none. Days follow. */
+export function countOn(date, { months = 0, days = 0 }) {
+  const year = Number(date.slice(0, 4));
+  const month = Number(date.slice(5, 7)) - 1 + months;
+  const monthsEnd = Math.min(
+    Date.UTC(year, month, Number(date.slice(8))),
+    Date.UTC(year, month + 1, 1),
+  );
+  const end = new Date(monthsEnd + days * DAY_MS);
+  return `${end.getUTCFullYear()}-${twoDigits(end.getUTCMonth() + 1)}-${twoDigits(end.getUTCDate())}`;
 }
 
-/** A gap of months ends on the same day number, or on the 1st after a month without one. */
-function gapEndsOn(date, months) {
-  const end = plusMonths(date, months);
-  return hasSameDayNumber(end, date) ? end : plusDays(end, 1);
-}
+/** An age is reached on the day before its anniversary. */
+const ageReachedOn = (birthDate, months) => countOn(birthDate, { months, days: -1 });
 
 /** The year, from 1 April to 31 March, that holds a date. A vaccine's season is one too. */
 export const schoolYearOf = (date) => Number(date.slice(0, 4)) - (date.slice(5) < '04' ? 1 : 0);
@@ -36,13 +42,12 @@ export function dateOfLimit(limit, { birthDate, season }, earlier = []) {
 
   if (since) {
     const dose = earlier.findLast(({ doseNo }) => since === 'previous' || since === doseNo);
-    if (!dose?.date) return null;
-    return days ? plusDays(dose.date, days) : gapEndsOn(dose.date, months);
+    return dose?.date ? countOn(dose.date, limit) : null;
   }
   if (seasonDay) return inSchoolYear(season, seasonDay);
   if (schoolYearStart) return inSchoolYear(yearOfTurning(schoolYearStart), '04-01');
   if (schoolYearEnd) return endOfSchoolYear(yearOfTurning(schoolYearEnd));
-  return days ? plusDays(birthDate, days) : ageReachedOn(birthDate, months ?? years * 12);
+  return days ? countOn(birthDate, limit) : ageReachedOn(birthDate, months ?? years * 12);
 }
 
 export const datesOfLimits = (limits = [], course, earlier) =>

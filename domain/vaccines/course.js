@@ -1,4 +1,4 @@
-import { courseKeyOf, doseKeyOf, vaccineOf } from './catalogue.js';
+import { courseCodeOf, doseKeyOf, vaccineOf } from './catalogue.js';
 import { dateOfLimit, datesOfLimits, earliest, endOfSchoolYear, latest } from './counting.js';
 
 const AFTER_THE_LAST_DOSE = { since: 'previous', days: 1 };
@@ -34,7 +34,8 @@ function rulesInForce({ rules, variants = [] }, course, recorded, today) {
 
 /** A dose as it is before anyone has recorded it. */
 export function newDose(child, slot) {
-  return { childId: child.id, season: null, ...slot, key: doseKeyOf(slot) };
+  const { vaccineCode, doseNo, season = null, name } = slot;
+  return { key: doseKeyOf(slot), childId: child.id, vaccineCode, doseNo, season, name };
 }
 
 /**
@@ -42,10 +43,14 @@ export function newDose(child, slot) {
  * sooner of its last free day and the last on which it is advised.
  */
 export function courseOf({ child, vaccine, season }, allRecorded, today) {
-  const courseKey = courseKeyOf({ vaccineCode: vaccine.code, season });
-  const recorded = allRecorded.filter((dose) => courseKeyOf(dose) === courseKey);
+  const recorded = allRecorded.filter(
+    (dose) => courseCodeOf(dose.vaccineCode) === vaccine.code && dose.season === season,
+  );
   const product = productTaken(vaccine, recorded);
   const course = { birthDate: child.birthDate, season };
+  // A course that should no longer be begun has no later doses either.
+  const isAdvisedAgainst =
+    !recorded.some(({ date }) => date) && dateOfLimit(product.rules[0].advisedTo, course) < today;
   const earlier = [];
 
   const steps = rulesInForce(product, course, recorded, today).map((rule) => {
@@ -53,17 +58,23 @@ export function courseOf({ child, vaccine, season }, allRecorded, today) {
     const ofAgeOn = dateOfLimit(rule.from, course) ?? child.birthDate;
     const lastOn = dateOfLimit(rule.to, course);
     const advisedTo = dateOfLimit(rule.advisedTo, course);
-    const dose = {
-      ...recorded.find((one) => one.doseNo === doseNo),
-      ...newDose(child, { vaccineCode: product.code, doseNo, season }),
+    const { plannedOn, doneOn, date, isSkipped, record } =
+      recorded.find((one) => one.doseNo === doseNo) ?? {};
+    const dose = Object.assign(newDose(child, { vaccineCode: product.code, doseNo, season }), {
+      plannedOn,
+      doneOn,
+      date,
+      isSkipped,
+      record,
       ofAgeOn,
       earliestOn: latest([ofAgeOn, intervalsEndOn(rule, course, earlier)]),
       lastOn,
       advisedTo,
       goodUntil: earliest([lastOn, advisedTo, season && endOfSchoolYear(season)]),
+      isAdvisedAgainst,
       isOvertaken: recorded.some((later) => later.doneOn && later.doseNo > doseNo),
-    };
-    earlier.push({ doseNo, date: dose.date ?? dose.earliestOn });
+    });
+    earlier.push({ doseNo, date: date ?? dose.earliestOn });
     return { rule, dose };
   });
   return { ...course, steps };

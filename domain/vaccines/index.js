@@ -8,7 +8,13 @@ export {
 export * from './choices.js';
 export * from './doseForms.js';
 export { DOSE_NO_LIMITS, LOT_LIMITS } from './doseInput.js';
-export { dosesIn, dosesSkippedWith, pregnancyVaccine, vaccinationsOf } from './overview.js';
+export {
+  dosesIn,
+  dosesSkippedWith,
+  nearestMonthOfAge,
+  pregnancyVaccine,
+  vaccinationsOf,
+} from './overview.js';
 export { appointmentsOf, doseOf } from './recordedDoses.js';
 export { vaccineSchedule } from './vaccineSchedule.js';
 export * from './warnings.js';

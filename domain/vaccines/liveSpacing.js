@@ -1,9 +1,9 @@
-import { plusDays } from '../time/index.js';
 import { VACCINE_DATA, vaccineOf } from './catalogue.js';
+import { countOn } from './counting.js';
 
 const isLiveInjection = ({ vaccineCode }) => vaccineOf(vaccineCode)?.kind === 'liveInjected';
 
-const spacedFrom = (date) => plusDays(date, VACCINE_DATA.daysBetweenLiveInjections);
+const spacedFrom = (date) => countOn(date, { days: VACCINE_DATA.daysBetweenLiveInjections });
 
 /**
  * The first day from `wanted` on which a dose is clear of `others`, `[{ vaccineCode, date }]`:

@@ -1,26 +1,27 @@
 import { takesPrompts } from '../family/child.js';
 import { ageOn, daysBetween, plusDays, plusMonths } from '../time/index.js';
 import { courseKeyOf, isRoutine, vaccineOf } from './catalogue.js';
+import { countOn } from './counting.js';
 import { appointmentsOf, groupedBy, recordedDoses } from './recordedDoses.js';
 import { vaccineSchedule } from './vaccineSchedule.js';
 
 /** How long before a suggested visit it is time to book it. */
 export const BOOKING_DAYS = 14;
-const TIGHT_WINDOW_DAYS = 120;
+const TIGHT_WINDOW = { months: 4 };
 
-function whyClosed({ isOvertaken, lastOn, advisedTo }, today) {
+function whyClosed({ isOvertaken, isAdvisedAgainst, lastOn }, today) {
   if (isOvertaken) return 'overtaken';
   if (lastOn < today) return 'ended';
-  return advisedTo < today ? 'advisedAgainst' : 'outOfReach';
+  return isAdvisedAgainst ? 'advisedAgainst' : 'outOfReach';
 }
 
 const withDeadline = (dose) =>
-  dose.suggestedOn && dose.goodUntil <= plusDays(dose.suggestedOn, TIGHT_WINDOW_DAYS)
+  dose.suggestedOn && dose.goodUntil <= countOn(dose.suggestedOn, TIGHT_WINDOW)
     ? { ...dose, deadline: dose.goodUntil }
     : dose;
 
 /** The nearest day on which the child is a whole number of months old. */
-const nearestMonthOfAge = ({ birthDate }, date) =>
+export const nearestMonthOfAge = ({ birthDate }, date) =>
   plusMonths(birthDate, ageOn(birthDate, plusDays(date, 15)).months);
 
 /** A child's vaccinations as the screens list them. Only a date that someone chose is overdue. */
@@ -29,6 +30,7 @@ export function vaccinationsOf(child, records, today) {
   const schedule = takesPrompts(child) ? vaccineSchedule(child, records, today) : [];
   const open = schedule.filter(({ record }) => !record).map(withDeadline);
   const given = groupedBy('doneOn', recorded).reverse();
+  const bookingReachesTo = plusDays(today, BOOKING_DAYS);
 
   return {
     appointments: appointmentsOf(records).map((appointment) => ({
@@ -38,8 +40,7 @@ export function vaccinationsOf(child, records, today) {
     })),
     suggestions: groupedBy('suggestedOn', open).map((visit) => ({
       ...visit,
-      roundAgeOn: nearestMonthOfAge(child, visit.date),
-      isTimeToBook: visit.date <= plusDays(today, BOOKING_DAYS),
+      isTimeToBook: visit.date <= bookingReachesTo,
     })),
     closed: open
       .filter((dose) => !dose.suggestedOn && isRoutine(dose))

@@ -7,16 +7,27 @@ export function doseOf(record) {
   const date = doneOn ?? plannedOn ?? null;
   const takesSeason = date && vaccineOf(vaccineCode)?.yearly;
   const season = record.season ?? (takesSeason ? schoolYearOf(date) : null);
-  const dose = { childId, vaccineCode, doseNo, season, name, plannedOn, doneOn, date };
-  return { ...dose, key: doseKeyOf(dose), isSkipped: !date, record };
+  const key = doseKeyOf({ vaccineCode, doseNo, season });
+  const isSkipped = !date;
+  return {
+    key,
+    childId,
+    vaccineCode,
+    doseNo,
+    season,
+    name,
+    plannedOn,
+    doneOn,
+    date,
+    isSkipped,
+    record,
+  };
 }
 
 const weightOf = ({ doneOn, plannedOn }) => (doneOn ? 2 : Number(Boolean(plannedOn)));
 
-function placeInList({ vaccineCode }) {
-  const at = COURSES.findIndex(({ code }) => code === courseCodeOf(vaccineCode));
-  return at < 0 ? COURSES.length : at;
-}
+const PLACES = new Map(COURSES.map(({ code }, at) => [code, at]));
+const placeInList = ({ vaccineCode }) => PLACES.get(courseCodeOf(vaccineCode)) ?? PLACES.size;
 
 /**
  * The doses that a child's rows stand for. A row that was emptied counts for nothing. Of two
@@ -26,7 +37,7 @@ export function recordedDoses(records) {
   const weakestFirst = records
     .filter(({ doneOn, plannedOn, skipped }) => doneOn || plannedOn || skipped)
     .map(doseOf)
-    .sort((a, b) => weightOf(a) - weightOf(b));
+    .sort((a, b) => weightOf(a) - weightOf(b) || (a.vaccineCode < b.vaccineCode ? -1 : 1));
   const standing = new Map(weakestFirst.map((dose) => [dose.key, dose]));
   return [...standing.values()].sort(
     (a, b) => placeInList(a) - placeInList(b) || a.doseNo - b.doseNo,

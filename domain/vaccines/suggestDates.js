@@ -1,7 +1,6 @@
 // Plays the coming years forward a clinic visit at a time, with every course taking turns.
-import { plusDays } from '../time/index.js';
 import { VACCINE_DATA } from './catalogue.js';
-import { datesOfLimits, earliest, latest } from './counting.js';
+import { countOn, datesOfLimits, earliest, latest } from './counting.js';
 import { intervalsEndOn } from './course.js';
 import { clearOfLiveOn } from './liveSpacing.js';
 
@@ -15,8 +14,8 @@ function turnOf({ rule, dose }, course, earlier, today) {
   // What is merely usual gives way when it would run past the last day.
   const readyOn = latest([allowedOn, ...wishes.filter((date) => !(date > dose.goodUntil))]);
 
-  const patience = dose.plannedOn ? 0 : (rule.mayWaitDays ?? VACCINE_DATA.mayWaitDays);
-  const limits = [plusDays(readyOn, patience), dose.goodUntil, ...dates(rule.standardTo)];
+  const days = dose.plannedOn ? 0 : (rule.mayWaitDays ?? VACCINE_DATA.mayWaitDays);
+  const limits = [countOn(readyOn, { days }), dose.goodUntil, ...dates(rule.standardTo)];
   return { dose, readyOn, waitsUntil: earliest(limits) };
 }
 
@@ -25,8 +24,7 @@ function* walk(course, today) {
   const earlier = [];
   for (const step of course.steps) {
     const { dose } = step;
-    // A course that should no longer be begun has no later doses either.
-    if (!dose.date && !dose.isOvertaken && dose.advisedTo < today) return;
+    if (dose.isAdvisedAgainst) return;
     const isOver = dose.doneOn || dose.isSkipped || dose.isOvertaken || dose.goodUntil < today;
     const date = isOver
       ? (dose.date ?? dose.earliestOn)

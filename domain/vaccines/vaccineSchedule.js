@@ -23,13 +23,13 @@ function withSuggestions(course, suggested) {
   return course.steps.map(({ rule, dose }) => {
     const dates = (limits) => datesOfLimits(limits, course, earlier);
     const suggestedOn = suggested.get(dose.key) ?? null;
-    const scheduled = {
-      ...dose,
-      standardFrom: latest(dates(rule.standardFrom)) ?? dose.earliestOn,
+    const scheduled = Object.assign(dose, {
+      standardFrom:
+        latest(dates(rule.standardFrom)) ?? latest([dose.earliestOn, ...dates(rule.intervals)]),
       standardTo: earliest(dates(rule.standardTo)) ?? dose.lastOn,
       suggestedOn,
       isNext,
-    };
+    });
     earlier.push({ doseNo: dose.doseNo, date: dose.date ?? suggestedOn ?? dose.earliestOn });
     if (suggestedOn && !dose.date) isNext = false;
     return scheduled;

@@ -55,6 +55,14 @@ forEachBackend('accounts', (backend) => {
       },
     ));
 
+  test('a change to one’s account touches only the settings that it names', async () => {
+    const aya = await newPerson(backend.url);
+    await aya.patch('/me', { reminderMail: false, emailConfirmed: true });
+    const { user } = await aya.patch('/me', { locale: 'ja' });
+    assert.deepEqual(user, { ...aya.user, locale: 'ja', reminderMail: false });
+    await assertRefused(aya.call('patch', '/me', { locale: 'fr' }), 400, 'invalid');
+  });
+
   test('signing out ends that phone’s token and no other', async () => {
     const first = await newPerson(backend.url);
     const { body } = await post('/auth/login', { email: first.user.email, password: PASSWORD });

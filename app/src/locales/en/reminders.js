@@ -3,7 +3,7 @@ export default {
     title: 'Reminders',
     offer: 'Get reminders on this phone',
     offerHint: 'So that no vaccination slips by',
-    why: 'Allow notifications, and this phone will remind you before each vaccination, whoever planned it.',
+    why: 'Allow notifications to be reminded before each vaccination, whoever planned it.',
     allow: 'Allow',
     denied: 'Notifications are off for Hibinoki, so this phone cannot remind you.',
     openSettings: 'Open Settings',

@@ -3,7 +3,6 @@ import { vaccineNames } from '@hibinoki/domain';
 export default {
   vaccines: {
     title: 'Vaccinations',
-    titleFor: '{{name}}’s vaccinations',
     pending: 'Pending',
     done: 'Done ({{count}})',
     counts: {
@@ -29,14 +28,15 @@ export default {
     nextReminder: 'Next reminder {{date}} at 9:00',
     showLater: 'Show later visits',
     seeAll: 'See all vaccinations',
-    nothingOn: 'Nothing is planned for {{date}} any more. Someone may have moved it.',
+    nothingOn: 'Nothing is planned for {{date}}. The appointment may have been moved.',
     onlyAGuide:
       'Dates follow Japan’s national schedule and are a guide. Settle them with your doctor.',
     nothingPending: 'Nothing more is due on the schedule. Use + to add another vaccine.',
     noneDone: 'No shots recorded yet',
     noneDoneHint: 'Doses that you mark done are kept here, for the whole family to see.',
     wasPlanned: 'Planned for {{date}}',
-    lot: 'Lot {{lot}}',
+    lot: 'Lot\u00A0{{lot}}',
+    usually: 'Usually given: {{from}} – {{to}}',
     lastFreeDay: 'Last day of the free period: {{date}}',
     closed: 'Window closed',
     closedHint: 'If one was given, tap it to record it. If not, ask your doctor.',
@@ -73,7 +73,7 @@ export default {
       given: 'Already given',
     },
     copy: {
-      title: 'Copy from the paper handbook',
+      title: 'Copy from the handbook',
       hint: 'Pick a date, tick the shots, repeat',
       how: 'Start with the oldest date on the vaccination pages.',
       showAll: 'Show every dose',
@@ -92,9 +92,14 @@ export default {
         'With your child’s age and earlier doses, this one is not usually given. Ask your doctor.',
       otherSeason: 'This date is in another season, which runs from April to March.',
     },
+    beforeBirth: {
+      forMother: 'During pregnancy',
+      title: 'The schedule starts at birth',
+      hint: 'The first shots are usually at 2 months. Once you enter the date of birth, the dates appear here.',
+    },
     about: 'About {{name}}',
     categories: {
-      routine: 'Routine: free at the set ages',
+      routine: 'Routine: free in its period',
       voluntary: 'Voluntary',
       custom: 'Added by your family',
     },
@@ -107,7 +112,7 @@ export default {
     },
     sheet: {
       onForms: 'On the clinic’s forms: {{name}}',
-      notReviewed: 'No doctor or specialist has reviewed this text.',
+      notReviewed: 'No specialist has reviewed this text.',
       reviewed: 'Reviewed by {{reviewer}}, {{date}}.',
       prevents: 'What it prevents',
       schedule: 'When it is given',
@@ -142,5 +147,6 @@ export default {
       values: { vaccineCode: vaccineNames('en'), skipped: { true: 'Yes', false: 'No' } },
     },
   },
+  errors: { whichProduct: 'One of the shots comes in two kinds. Choose which, under its name.' },
   faults: { noneTicked: 'Tick at least one.', whichProduct: 'Please choose which one it was.' },
 };

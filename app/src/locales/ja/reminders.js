@@ -7,7 +7,7 @@ export default {
     allow: '許可する',
     denied: 'ひびのきの通知がオフのため、この端末にはお知らせが届きません。',
     openSettings: '設定を開く',
-    mailToo: 'メールで受け取る',
+    mailToo: 'メールで受信',
     onThisPhone: 'この端末への通知（朝9:00）',
     byMail: 'メール',
     mail: '予防接種の前日',
@@ -39,7 +39,7 @@ export default {
     },
     confirm: {
       title: 'メールアドレスの確認',
-      why: 'メールでお知らせを受け取るときに必要です',
+      why: 'メールでのお知らせに必要です',
       how: 'お知らせがご本人だけに届くよう、次のアドレスに{{digits}}けたのコードを送ります。',
       send: 'コードを送る',
       sendAgain: '新しいコードを送る',

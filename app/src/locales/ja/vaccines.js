@@ -3,7 +3,6 @@ import { vaccineNames } from '@hibinoki/domain';
 export default {
   vaccines: {
     title: '予防接種',
-    titleFor: '{{name}}の予防接種',
     pending: 'これから',
     done: '接種済み（{{count}}）',
     counts: {
@@ -29,13 +28,14 @@ export default {
     nextReminder: '次のお知らせは{{date}} 9:00',
     showLater: 'この先の予定も見る',
     seeAll: '予防接種の一覧を見る',
-    nothingOn: '{{date}}の予定はなくなりました。家族が日にちを変えたのかもしれません。',
+    nothingOn: '{{date}}の予定はありません。日にちが変更されたのかもしれません。',
     onlyAGuide: '日にちは国の定期接種にもとづく目安です。かかりつけ医と相談して決めてください。',
     nothingPending: 'これから受ける予定の接種はありません。ほかのワクチンは＋から追加できます。',
     noneDone: '接種の記録はまだありません',
     noneDoneHint: '接種済みにするとここに残り、家族みんなで見られます。',
     wasPlanned: '予定日 {{date}}',
-    lot: 'ロット {{lot}}',
+    lot: 'Lot\u00A0{{lot}}',
+    usually: '標準的な時期：{{from}}〜{{to}}',
     lastFreeDay: '無料で受けられる期間：{{date}}まで',
     closed: '接種できる時期をすぎたもの',
     closedHint: '受けていれば、タップして記録できます。まだのときは医師に相談してください。',
@@ -90,9 +90,14 @@ export default {
       notInCourse: '年齢とこれまでの接種からみて、通常は受けない回です。医師に相談してください。',
       otherSeason: '別の年度（4月〜3月）の日付です。',
     },
+    beforeBirth: {
+      forMother: '妊娠中に受けられるワクチン',
+      title: '予防接種は生後2か月から',
+      hint: '生まれたら誕生日を登録してください。お子さんに合わせたスケジュールがここに表示されます。',
+    },
     about: '{{name}}について',
     categories: {
-      routine: '定期接種（対象年齢なら無料）',
+      routine: '定期接種（期間内は無料）',
       voluntary: '任意接種',
       custom: '家族が追加したワクチン',
     },
@@ -105,7 +110,7 @@ export default {
     },
     sheet: {
       onForms: '予診票での名前：{{name}}',
-      notReviewed: 'この説明は、医師や専門家の監修を受けていません。',
+      notReviewed: 'この説明は医師の監修を受けていません。',
       reviewed: '監修：{{reviewer}}（{{date}}）',
       prevents: '防げる病気',
       schedule: '受ける時期',
@@ -140,6 +145,7 @@ export default {
       values: { vaccineCode: vaccineNames('ja'), skipped: { true: 'はい', false: 'いいえ' } },
     },
   },
+  errors: { whichProduct: '2種類あるワクチンがあります。名前の下で、どちらかを選んでください。' },
   faults: {
     noneTicked: '1つ以上チェックしてください。',
     whichProduct: 'どちらかを選んでください。',

@@ -19,5 +19,5 @@ export const HealthScreen = () => {
 };
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.md / 2 },
 });

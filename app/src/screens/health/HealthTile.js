@@ -25,7 +25,7 @@ export const HealthTile = ({ icon, tone, title, pill, screen }) => {
 };
 
 const styles = StyleSheet.create({
-  place: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
+  place: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: SPACE.md / 2 },
   tile: {
     flexGrow: 1,
     minHeight: 154,

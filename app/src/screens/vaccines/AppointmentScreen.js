@@ -12,6 +12,7 @@ import {
 import { useFamily } from '../../hooks/useFamily.js';
 import { useVaccinations } from '../../hooks/useVaccinations.js';
 import { AppointmentCard } from './AppointmentCard.js';
+import { ChildLine } from './ChildLine.js';
 import { DoneCard } from './DoneList.js';
 import { Passage } from './Passage.js';
 import { useVaccineWords } from './useVaccineWords.js';
@@ -25,12 +26,15 @@ const Day = ({ date, appointments, given }) => {
     group.date === date ||
     group.doses.some(({ key }) => opened?.doses.some((dose) => dose.key === key));
   const [waiting, done] = [appointments.filter(belongs), given.filter(belongs)];
+  const topics = [
+    waiting.length > 0 ? ['bring', 'notToday'] : [],
+    done.length > 0 ? 'afterwards' : [],
+  ].flat();
+  if (topics.length === 0)
+    return <Banner text={t('vaccines.nothingOn', { date: words.day(date) })} />;
 
   return (
     <>
-      {waiting.length + done.length === 0 && (
-        <Banner text={t('vaccines.nothingOn', { date: words.day(date) })} />
-      )}
       {waiting.map((appointment) => (
         <AppointmentCard key={appointment.date} appointment={appointment} />
       ))}
@@ -38,15 +42,13 @@ const Day = ({ date, appointments, given }) => {
         <DoneCard key={day.date} {...day} />
       ))}
       <Card>
-        {(done.length > 0 && waiting.length === 0 ? ['afterwards'] : ['bring', 'notToday']).map(
-          (topic) => (
-            <Passage
-              key={topic}
-              title={t(`vaccines.sheet.${topic}`)}
-              texts={[VACCINE_ADVICE[topic][i18n.language]]}
-            />
-          ),
-        )}
+        {topics.map((topic) => (
+          <Passage
+            key={topic}
+            title={t(`vaccines.sheet.${topic}`)}
+            texts={[VACCINE_ADVICE[topic][i18n.language]]}
+          />
+        ))}
       </Card>
     </>
   );
@@ -55,15 +57,16 @@ const Day = ({ date, appointments, given }) => {
 /** One day's vaccinations for the open child. Its route takes the `date`. */
 export const AppointmentScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const { child } = useFamily();
+  const childId = useFamily().child.id;
   const { query, vaccinations } = useVaccinations();
   const { date } = route.params;
 
   return (
-    <ScreenFrame title={t('vaccines.titleFor', { name: child.name })}>
+    <ScreenFrame title={t('vaccines.title')}>
       <ScreenScroll>
+        <ChildLine />
         <QueryState query={query}>
-          {() => <Day key={`${child.id} ${date}`} date={date} {...vaccinations} />}
+          {() => <Day key={`${childId} ${date}`} date={date} {...vaccinations} />}
         </QueryState>
         <AppButton
           kind="card"

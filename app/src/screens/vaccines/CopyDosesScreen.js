@@ -47,6 +47,8 @@ export const CopyDosesScreen = () => {
 
   return (
     <FormScreen
+      // Each saved day starts again from the top.
+      key={saved?.doses[0].key}
       title={t('vaccines.copy.title')}
       editor={editor}
       button={{ title: t('vaccines.copy.saveDay') }}

@@ -15,7 +15,12 @@ export const DoseDialog = ({ dose, onDismiss }) => {
   const words = useVaccineWords();
   const save = useSaveDoses();
   const together = dosesSkippedWith(dose, useVaccinations().vaccinations);
-  const { plannedOn, suggestedOn, lastOn, isSkipped, record } = dose;
+  const { plannedOn, suggestedOn, standardFrom, standardTo, lastOn, isSkipped, record } = dose;
+  const facts = [
+    standardFrom <= standardTo &&
+      t('vaccines.usually', { from: words.day(standardFrom), to: words.day(standardTo) }),
+    lastOn && t('vaccines.lastFreeDay', { date: words.day(lastOn) }),
+  ].filter(Boolean);
 
   const open = (screen, params) => () => {
     onDismiss();
@@ -29,8 +34,10 @@ export const DoseDialog = ({ dose, onDismiss }) => {
 
   return (
     <AppDialog title={words.dose(dose)} onDismiss={onDismiss}>
-      {lastOn && (
-        <AppText tone="muted">{t('vaccines.lastFreeDay', { date: words.day(lastOn) })}</AppText>
+      {facts.length > 0 && (
+        <AppText variant="detail" tone="muted">
+          {facts.join('\n')}
+        </AppText>
       )}
       <View>
         <Row

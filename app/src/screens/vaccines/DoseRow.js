@@ -26,7 +26,9 @@ export const DoseRow = ({ dose, warning }) => {
   const { doneOn, plannedOn, closedAs, lastOn, deadline, record } = dose;
 
   const detail = format.facts(
-    doneOn && plannedOn && t('vaccines.wasPlanned', { date: words.day(plannedOn) }),
+    doneOn &&
+      plannedOn &&
+      t('vaccines.wasPlanned', { date: format.dateSeenFrom(plannedOn, doneOn) }),
     doneOn && record.lot && t('vaccines.lot', { lot: record.lot }),
     closedAs && t(`vaccines.closedAs.${closedAs}`, { date: words.day(lastOn) }),
   );

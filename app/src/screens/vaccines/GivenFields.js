@@ -1,4 +1,6 @@
 import { LOT_LIMITS, productsFor } from '@hibinoki/domain';
+import { useEffect } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, DateField, TextField } from '../../components/index.js';
 import { useToday } from '../../hooks/useClock.js';
@@ -31,6 +33,16 @@ export const LotField = (props) => (
 export const ProductField = ({ name, codes }) => {
   const { t } = useTranslation();
   const options = useVaccineWords().products(codes);
+  const { setError, clearErrors } = useFormContext();
+  const isUnanswered = useController({ name }).fieldState.invalid;
+
+  // In a long list the question may be out of sight, so the Save button says what it waits for.
+  useEffect(() => {
+    if (!isUnanswered) return;
+    setError('root', { message: 'whichProduct' });
+    return () => clearErrors('root');
+  }, [isUnanswered, setError, clearErrors]);
+
   return <ChoiceField name={name} label={t('vaccines.whichProduct')} options={options} />;
 };
 

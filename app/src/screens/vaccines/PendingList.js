@@ -1,3 +1,4 @@
+import { nearestMonthOfAge } from '@hibinoki/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,14 +30,14 @@ export const PendingList = ({ appointments, suggestions, closed, skipped, looksU
       {appointments.map((appointment) => (
         <AppointmentCard key={appointment.date} appointment={appointment} />
       ))}
-      {suggestions.slice(0, shownVisits).map(({ date, roundAgeOn, doses }, at) => (
+      {suggestions.slice(0, shownVisits).map(({ date, doses }, at) => (
         <DosesCard
           key={date}
           testID="suggested-visit"
           title={
             at === 0
               ? t('vaccines.suggestedNext')
-              : t('vaccines.around', { age: format.age(child, roundAgeOn) })
+              : t('vaccines.around', { age: format.age(child, nearestMonthOfAge(child, date)) })
           }
           detail={words.from(date)}
           aside={

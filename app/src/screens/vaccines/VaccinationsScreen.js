@@ -14,6 +14,7 @@ import { useVaccinations } from '../../hooks/useVaccinations.js';
 import { PermissionBanner } from '../reminders/index.js';
 import { AddVaccineDialog } from './AddVaccineDialog.js';
 import { BeforeBirth } from './BeforeBirth.js';
+import { ChildLine } from './ChildLine.js';
 import { DoneList } from './DoneList.js';
 import { PendingList } from './PendingList.js';
 
@@ -36,10 +37,9 @@ const Lists = ({ vaccinations }) => {
 
 export const VaccinationsScreen = () => {
   const { t } = useTranslation();
-  const { child, families } = useFamily();
+  const { child } = useFamily();
   const { query, vaccinations } = useVaccinations();
   const [isAdding, setIsAdding] = useState(false);
-  const isOnlyChild = families.flatMap(({ children }) => children).length === 1;
   const add = child.birthDate && (
     <RoundButton
       kind="filled"
@@ -50,11 +50,9 @@ export const VaccinationsScreen = () => {
   );
 
   return (
-    <ScreenFrame
-      title={isOnlyChild ? t('vaccines.title') : t('vaccines.titleFor', { name: child.name })}
-      action={add}
-    >
+    <ScreenFrame title={t('vaccines.title')} action={add}>
       <ScreenScroll>
+        <ChildLine />
         {child.birthDate ? (
           <QueryState query={query}>{() => <Lists vaccinations={vaccinations} />}</QueryState>
         ) : (

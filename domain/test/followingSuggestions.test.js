@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { plusDays as days, plusMonths, vaccineSchedule } from '../index.js';
+import { doseOf, doseWarnings, plusDays as days, plusMonths, vaccineSchedule } from '../index.js';
 import { born } from './vaccineCases.js';
 
 function months(date, count) {
@@ -45,9 +45,9 @@ function lawFor(birthDate, rota) {
 }
 
 /** Goes to each next suggested visit, `daysLate` for it in turn, until none is left. */
-function follow(birthDate, rota, daysLate) {
+function follow(birthDate, rota, daysLate, start = birthDate) {
   const given = [];
-  for (let today = birthDate, visit = 0; ; visit += 1) {
+  for (let today = start, visit = 0; ; visit += 1) {
     const open = vaccineSchedule(born(birthDate), given, today).filter((dose) => dose.suggestedOn);
     if (open.length === 0) return given;
     const date = open.map(({ suggestedOn }) => suggestedOn).sort()[0];
@@ -81,15 +81,31 @@ function assertLawful(birthDate, rota, daysLate) {
   assert.ok(liveDays.slice(1).every((date, at) => date >= days(liveDays[at], 28)));
 }
 
+const anyBirthDate = fc.integer({ min: 0, max: 8 * 365 }).map((count) => days('2024-02-01', count));
+
 test('following the suggestions completes every routine course inside its ages and intervals', () => {
   const awkwardDates = ['2024-02-29', '2024-08-31', '2024-12-31', '2025-04-01', '2025-04-02'];
   fc.assert(
     fc.property(
-      fc.integer({ min: 0, max: 8 * 365 }).map((count) => days('2024-02-01', count)),
+      anyBirthDate,
       fc.constantFrom('rota1', 'rota5'),
       fc.array(fc.integer({ min: 0, max: 21 }), { maxLength: 15 }),
       assertLawful,
     ),
     { seed: 20261001, numRuns: 150, examples: awkwardDates.map((date) => [date, 'rota5', []]) },
+  );
+});
+
+test('a child who starts at any age is never suggested a date that would bring a warning', () => {
+  const anyAge = fc.oneof(fc.integer({ min: 0, max: 800 }), fc.integer({ min: 0, max: 16 * 365 }));
+  fc.assert(
+    fc.property(anyBirthDate, anyAge, (birthDate, age) => {
+      const given = follow(birthDate, 'rota5', [], days(birthDate, age));
+      for (const dose of given.map(doseOf)) {
+        const warnings = doseWarnings(born(birthDate), given, { doses: [dose], date: dose.doneOn });
+        assert.deepEqual(warnings, { [dose.key]: null });
+      }
+    }),
+    { seed: 20261001, numRuns: 100 },
   );
 });

@@ -66,6 +66,18 @@ test('an appointment is overdue from the day after, and keeps its date', () => {
   assert.equal(on('2025-06-01').date, '2025-03-15');
 });
 
+test('a missed plan reads as closed once its window has, unless it was made for after that', () => {
+  const recorded = { 'rota1 1': 'plan 2025-04-20' };
+  assert.ok(overview(recorded, '2025-04-24').appointments[0].isOverdue);
+  const { appointments, closed } = overview(recorded, '2025-04-25');
+  assert.deepEqual(appointments, []);
+  assert.deepEqual(
+    closed.map(({ closedAs }) => closedAs),
+    ['advisedAgainst', 'advisedAgainst'],
+  );
+  assert.ok(overview({ 'bcg 1': 'plan 2026-02-01' }, '2026-02-02').appointments[0].isOverdue);
+});
+
 test('editing a done date moves the later suggestions, and no booked date', () => {
   const after = (doneOn) => {
     const recorded = { 'varicella 1': doneOn, 'mr 1': 'plan 2026-03-01' };

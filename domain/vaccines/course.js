@@ -49,8 +49,9 @@ export function courseOf({ child, vaccine, season }, allRecorded, today) {
   const product = productTaken(vaccine, recorded);
   const course = { birthDate: child.birthDate, season };
   // A course that should no longer be begun has no later doses either.
-  const isAdvisedAgainst =
-    !recorded.some(({ date }) => date) && dateOfLimit(product.rules[0].advisedTo, course) < today;
+  const beginBy = dateOfLimit(product.rules[0].advisedTo, course);
+  const isGoingAhead = recorded.some(({ doneOn, plannedOn }) => doneOn || plannedOn > beginBy);
+  const isAdvisedAgainst = beginBy < today && !isGoingAhead;
   const earlier = [];
 
   const steps = rulesInForce(product, course, recorded, today).map((rule) => {

@@ -9,10 +9,10 @@ import { vaccineSchedule } from './vaccineSchedule.js';
 export const BOOKING_DAYS = 14;
 const TIGHT_WINDOW = { months: 4 };
 
-function whyClosed({ isOvertaken, isAdvisedAgainst, lastOn }, today) {
+function whyClosed({ isOvertaken, isAdvisedAgainst, advisedTo, lastOn }, today) {
   if (isOvertaken) return 'overtaken';
   if (lastOn < today) return 'ended';
-  return isAdvisedAgainst ? 'advisedAgainst' : 'outOfReach';
+  return isAdvisedAgainst || advisedTo < today ? 'advisedAgainst' : 'outOfReach';
 }
 
 const withDeadline = (dose) =>
@@ -29,11 +29,18 @@ export function vaccinationsOf(child, records, today) {
   const recorded = recordedDoses(records);
   const schedule = takesPrompts(child) ? vaccineSchedule(child, records, today) : [];
   const open = schedule.filter(({ record }) => !record).map(withDeadline);
+  // A missed plan is overdue only until its window closes.
+  const lapsed = schedule
+    .filter(
+      ({ doneOn, plannedOn, goodUntil }) => !doneOn && plannedOn <= goodUntil && goodUntil < today,
+    )
+    .filter(isRoutine);
+  const standing = records.filter((record) => !lapsed.some((dose) => dose.record === record));
   const given = groupedBy('doneOn', recorded).reverse();
   const bookingReachesTo = plusDays(today, BOOKING_DAYS);
 
   return {
-    appointments: appointmentsOf(records).map((appointment) => ({
+    appointments: appointmentsOf(standing).map((appointment) => ({
       ...appointment,
       daysAway: daysBetween(today, appointment.date),
       isOverdue: appointment.date < today,
@@ -42,9 +49,9 @@ export function vaccinationsOf(child, records, today) {
       ...visit,
       isTimeToBook: visit.date <= bookingReachesTo,
     })),
-    closed: open
-      .filter((dose) => !dose.suggestedOn && isRoutine(dose))
-      .map((dose) => ({ ...dose, closedAs: whyClosed(dose, today) })),
+    closed: [...lapsed, ...open.filter((dose) => !dose.suggestedOn && isRoutine(dose))].map(
+      (dose) => ({ ...dose, closedAs: whyClosed(dose, today) }),
+    ),
     skipped: recorded.filter(({ isSkipped }) => isSkipped),
     given,
     // Then the shots are most likely in the paper book, and not missed.

@@ -26,9 +26,11 @@ function* walk(course, today) {
     const { dose } = step;
     if (dose.isAdvisedAgainst) return;
     const isOver = dose.doneOn || dose.isSkipped || dose.isOvertaken || dose.goodUntil < today;
+    // A missed plan is still to come, so the next dose is never due together with it.
+    const plannedOn = dose.plannedOn && latest([dose.plannedOn, today]);
     const date = isOver
-      ? (dose.date ?? dose.earliestOn)
-      : latest([dose.plannedOn, yield turnOf(step, course, earlier, today)]);
+      ? (dose.doneOn ?? plannedOn ?? dose.earliestOn)
+      : latest([plannedOn, yield turnOf(step, course, earlier, today)]);
     earlier.push({ doseNo: dose.doseNo, date });
   }
 }

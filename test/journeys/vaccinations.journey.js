@@ -17,7 +17,7 @@ async function allowNotifications(phone) {
 
 function shadeOf({ page }) {
   const shade = page.getByRole('complementary', { name: 'Notification shade' });
-  const shown = shade.locator('button');
+  const shown = shade.locator('button', { hasText: /vaccinations|予防接種/ });
   return {
     shown,
     banner: shade.locator('output'),

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { createReminders } from '@hibinoki/app/src/services/reminders/createReminders.js';
-import { dateIn, plusDays, timeIn } from '@hibinoki/domain';
+import { REMINDER_SOURCES, dateIn, plusDays, timeIn } from '@hibinoki/domain';
 import { unreachable } from '../memoryBackend/faults.js';
 import { serveMemoryBackend } from '../memoryBackend/serveMemoryBackend.js';
 import { TWO_MONTH_VISIT, doseFields, postDose } from '../support/doses.js';
@@ -13,15 +13,18 @@ after(backend.close);
 
 const inTokyo = ({ at }) => `${dateIn(at, 'Asia/Tokyo')} ${timeIn(at, 'Asia/Tokyo')}`;
 const moment = (wallTime) => Date.parse(`${wallTime.replace(' ', 'T')}+09:00`);
+const onlyOn = (source) => ({
+  mutedReminders: REMINDER_SOURCES.map(({ name }) => name).filter((name) => name !== source),
+});
 
-/** A phone in Tokyo that may notify. Unless `muted` says otherwise, only of appointments. */
-async function setUp(t, wallTime, { child: details, muted = ['booking'] } = {}) {
+/** A phone in Tokyo that may notify. Only one `source` is switched on. */
+async function setUp(t, wallTime, { child: details, source = 'appointments' } = {}) {
   t.mock.timers.enable({ apis: ['Date'], now: moment(wallTime) });
   backend.recover();
   const people = await newFamily(backend.url, { child: details });
   const phone = await nodePhone(t, backend.url, people.member);
   const { notifications } = phone.device;
-  await phone.services.preferences.set({ mutedReminders: muted });
+  await phone.services.preferences.set(onlyOn(source));
   await phone.services.reminders.askPermission();
 
   // The phone's parts are all in memory, so its work is over before the next timer fires.
@@ -114,14 +117,14 @@ test('twins with 72 reminders get the soonest 60, topped up later', async (t) =>
 });
 
 test('a family that joins at 14 months gets no burst of notices', async (t) => {
-  const { scheduled, shown } = await setUp(t, '2026-05-01 12:00', { muted: [] });
+  const { scheduled, shown } = await setUp(t, '2026-05-01 12:00', { source: 'booking' });
   assert.deepEqual(await shown(), []);
   // The first is a month before the second birthday, when the first MR dose stops being free.
   assert.equal((await scheduled())[0], '2027-01-29 09:00');
 });
 
 test('a family that books nothing is told once to book, and once before the last day', async (t) => {
-  const { shown, reopenAt } = await setUp(t, '2025-04-20 12:00', { muted: [] });
+  const { shown, reopenAt } = await setUp(t, '2025-04-20 12:00', { source: 'booking' });
   for (let days = 1; days < 60; days += 4) await reopenAt(`${plusDays('2025-04-20', days)} 10:00`);
   assert.deepEqual(await shown((notice) => `${inTokyo(notice)} ${notice.body}`), [
     '2025-04-21 09:00 5-in-1, dose 1 and 3 more: suggested from Wed 30 Apr.',
@@ -147,9 +150,9 @@ test('they follow the language, the zone and the switch, and end at sign-out', a
   notifications.timeZone = () => 'Europe/London';
   await reminders.refresh();
   assert.deepEqual(await scheduled(), ['2025-06-09 17:00']);
-  await preferences.set({ mutedReminders: ['appointments', 'booking'] });
+  await preferences.set(onlyOn(null));
   assert.deepEqual(await scheduled(), []);
-  await preferences.set({ mutedReminders: ['booking'] });
+  await preferences.set(onlyOn('appointments'));
   assert.deepEqual([(await scheduled()).length, (await shown()).length], [1, 1]);
 
   await auth.signOut();

@@ -9,7 +9,7 @@ import { useVaccineWords } from './useVaccineWords.js';
 
 function markOf({ doneOn, plannedOn, isSkipped, closedAs }) {
   if (doneOn) return { name: 'check-circle', tone: 'green' };
-  if (plannedOn) return { name: 'calendar-clock', tone: 'amber' };
+  if (plannedOn && !closedAs) return { name: 'calendar-clock', tone: 'amber' };
   return {
     name: isSkipped || closedAs ? 'minus-circle-outline' : 'circle-outline',
     tone: 'border',
@@ -26,7 +26,7 @@ export const DoseRow = ({ dose, warning }) => {
   const { doneOn, plannedOn, closedAs, lastOn, deadline, record } = dose;
 
   const detail = format.facts(
-    doneOn &&
+    (doneOn || closedAs) &&
       plannedOn &&
       t('vaccines.wasPlanned', { date: format.dateSeenFrom(plannedOn, doneOn) }),
     doneOn && record.lot && t('vaccines.lot', { lot: record.lot }),

@@ -3,6 +3,7 @@ import { forbidden, gone, idTaken } from '../refusal.js';
 import { deletedChange, savedChange } from './change.js';
 import { definitions, isAllowed } from './definitions.js';
 import { changedFields, historyAfter } from './history.js';
+import { photoFaults } from './photoFields.js';
 
 const editInput = field.object({
   baseVersion: field.optional(field.wholeNumber({ min: 0, max: Number.MAX_SAFE_INTEGER })),
@@ -97,6 +98,7 @@ export async function applyWrite(addressed, context) {
 
   const after = await proposed(definition, write, before, context);
   if (after) refuseFaults(definition.faults(after, context));
+  refuseFaults(await photoFaults(write.type, { before, after }, context.read));
   const { record, affected = [] } = await definition.settle({ before, after }, context);
 
   return [

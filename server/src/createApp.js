@@ -7,10 +7,19 @@ import { accountRoutes } from './accounts/routes.js';
 import { familyRoutes } from './families/routes.js';
 import { answerErrors } from './http/answerErrors.js';
 import { logRequests } from './http/logRequests.js';
+import { photoRoutes } from './photos/routes.js';
 import { recordRoutes } from './records/routes.js';
 import { reminderRoutes } from './reminders/index.js';
+import { shareRoutes } from './shares/routes.js';
 
-const FEATURES = [recordRoutes, accountRoutes, familyRoutes, reminderRoutes];
+const FEATURES = [
+  recordRoutes,
+  accountRoutes,
+  familyRoutes,
+  photoRoutes,
+  shareRoutes,
+  reminderRoutes,
+];
 
 export function createApp(context) {
   const app = express();

@@ -11,12 +11,14 @@ import {
   parseInput,
   refuseFaults,
   unknownInvite,
+  withInviteLink,
 } from '@hibinoki/domain';
 import { familiesOf, userOf } from './accountCalls.js';
 
 export function familyCalls(state) {
   const { records, invites, receipts, now } = state;
-  const replaceInvite = ({ id }) => invites.set(id, newInvite(now(), randomInt)).get(id);
+  const replaceInvite = ({ id }) =>
+    invites.set(id, withInviteLink(newInvite(now(), randomInt), 'https://hibinoki.test')).get(id);
   const addMember = (details) => records.save('member', newMember({ ...details, now: now() }));
 
   function ownedFamily(request) {

@@ -2,7 +2,7 @@ import { Refusal } from '@hibinoki/domain';
 import { withoutContent } from '../withoutContent.js';
 
 // Express and its body parser mark a request that they cannot read with one of these.
-const UNREADABLE = { 400: 'invalid', 413: 'tooLarge', 415: 'unsupportedType' };
+const UNREADABLE = { 400: 'invalid', 412: 'invalid', 413: 'tooLarge', 415: 'unsupportedType' };
 
 function asRefusal(error) {
   if (error instanceof Refusal) return error;

@@ -1,0 +1,11 @@
+export { COMMENT_LIMITS, commentFormInput } from './comment.js';
+export { ENTRY_LIMITS, entryFormInput } from './entry.js';
+export * from './search.js';
+export {
+  SHARE_LIMITS,
+  isShareOpen,
+  mayRevoke,
+  newShare,
+  shareFormInput,
+  shareInput,
+} from './share.js';

@@ -1,0 +1,2 @@
+export * from './encodings.js';
+export { UPLOAD_LIMITS, isPhotoFor, photoSizeInput, uploadInput } from './media.js';

@@ -1,0 +1,64 @@
+import { promisify } from 'node:util';
+import {
+  forbidden,
+  gone,
+  idTaken,
+  isPhotoFor,
+  memberIdOf,
+  notFound,
+  parseInput,
+  photoSizeInput,
+} from '@hibinoki/domain';
+import { enterFamily } from '../records/ledger.js';
+import { findChange } from '../records/tables.js';
+import { renderPhoto } from './renderPhoto.js';
+
+/** Keeps the file at `path` and gives its change. A key's first upload is the one that stands. */
+export async function addPhoto({ db, photoFiles }, caller, { key, ...use }, path) {
+  const unlessKept = (work) =>
+    db.transaction(async (tx) => {
+      const ledger = await enterFamily(tx, caller, { type: 'family', id: use.familyId });
+      const earlier = await ledger.read.find('media', key);
+      if (earlier?.deleted) throw gone();
+      if (earlier && !isPhotoFor(earlier.record, use)) throw idTaken();
+      return earlier ?? work?.(ledger);
+    });
+
+  // Asked before decoding too, so that a stranger or a repeat costs none of that work.
+  const kept = await unlessKept();
+  if (kept) return kept;
+
+  const { jpegs, ...size } = await renderPhoto(path);
+  return photoFiles.stage(jpegs, (keepAs) =>
+    unlessKept(async (ledger) => {
+      const change = await ledger.save('media', {
+        id: key,
+        ...use,
+        ...size,
+        createdAt: caller.now,
+      });
+      await keepAs(change.record);
+      return change;
+    }),
+  );
+}
+
+export async function photoForMember(db, userId, key) {
+  const photo = (await findChange(db, 'media', key))?.record;
+  if (!photo) throw notFound();
+  const membership = await findChange(db, 'member', memberIdOf(photo.familyId, userId));
+  if (!membership?.record) throw forbidden();
+  return photo;
+}
+
+/** Answers with the size that the request asks for. `headers` go only with a success. */
+export async function sendPhoto(response, { root, pathOf }, photo, headers) {
+  const { size } = parseInput(photoSizeInput, response.req.query);
+  const options = { root, headers, cacheControl: false, acceptRanges: false };
+  await promisify(response.sendFile)
+    .call(response, pathOf(photo, size), options)
+    .catch((error) => {
+      // A reader who scrolls on before the photo has arrived is no fault.
+      if (error.code !== 'ECONNABORTED' && error.syscall !== 'write') throw error;
+    });
+}

@@ -1,6 +1,8 @@
 import { databases } from './databases.js';
 import { datePicker } from './datePicker.js';
+import { files } from './files.js';
 import { notifications } from './notifications.js';
+import { sharing } from './sharing.js';
 import { tabStorage } from './tabStorage.js';
 
 /** A browser tab as a phone: the stand-in for app/src/device. */
@@ -12,6 +14,9 @@ export const device = {
   storage: tabStorage('storage'),
   secrets: tabStorage('secrets'),
   databases,
+  files,
+  sharing,
+  openSettings: async () => alert('A phone would open its Settings here.'),
   datePicker,
   notifications,
 };

@@ -1,4 +1,5 @@
 import { sqlConnection } from '@hibinoki/dev/browser/sqlConnection.js';
+import { memoryFiles } from './memoryFiles.js';
 import { memoryNotifications } from './memoryNotifications.js';
 
 function memoryStorage() {
@@ -30,6 +31,7 @@ export const memoryDevice = ({ Database, ...device }) => ({
   storage: memoryStorage(),
   secrets: memoryStorage(),
   databases: memoryDatabases(Database),
+  files: memoryFiles(),
   notifications: memoryNotifications(),
   ...device,
 });

@@ -21,18 +21,20 @@ export const isWorthRetrying = (error) =>
 /**
  * The one HTTP client: `api(method, path, { body, params, key })`. It is bound to one token, so
  * nothing is ever sent as another person. `onOutcome` hears of each call, with its error if any.
+ * An upload passes an axios `adapter`, since only the phone's own code can stream a file.
  */
 export function createApi({ apiUrl, token, onOutcome = () => {} }) {
+  const headers = { Authorization: token && `Bearer ${token}` };
   const http = axios.create({
     baseURL: apiUrl,
     timeout: TIMEOUT_MS,
     validateStatus: null,
-    headers: { Authorization: token && `Bearer ${token}` },
+    headers,
   });
 
-  return async (method, url, { body, params, key } = {}) => {
+  async function api(method, url, { body, key, ...options } = {}) {
     try {
-      const request = { method, url, params, data: body, headers: { 'Idempotency-Key': key } };
+      const request = { ...options, method, url, data: body, headers: { 'Idempotency-Key': key } };
       // axios's own error holds the token and the body, so it goes no further than here.
       const data = readReply(await http.request(request).catch(() => ({})));
       onOutcome();
@@ -41,5 +43,9 @@ export function createApi({ apiUrl, token, onOutcome = () => {} }) {
       onOutcome(error);
       throw error;
     }
-  };
+  }
+
+  /** For whatever makes its own requests, such as an image. */
+  api.addressOf = (url) => ({ uri: http.getUri({ url }), headers });
+  return api;
 }

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../hooks/useAttempt.js';
 import { AppButton } from './AppButton.js';
+import { RoundButton } from './RoundButton.js';
 
-/** Asks `question`, runs `remove`, then calls `onDeleted`. */
-export const DeleteButton = ({ title, question, message, remove, onDeleted }) => {
+/** Asks `question`, runs `remove`, then calls `onDeleted`. Beside its record it `isIcon`. */
+export const DeleteButton = ({ title, question, message, remove, onDeleted, isIcon }) => {
   const { t } = useTranslation();
   const attempt = useAttempt();
 
@@ -17,7 +18,7 @@ export const DeleteButton = ({ title, question, message, remove, onDeleted }) =>
     if (isRemoved) onDeleted?.();
   };
 
-  return (
-    <AppButton kind="card" tone="red" icon="delete-outline" title={title} onPress={askAndRemove} />
-  );
+  const button = { icon: 'delete-outline', onPress: askAndRemove };
+  if (isIcon) return <RoundButton kind="bare" tone="muted" label={title} {...button} />;
+  return <AppButton kind="card" tone="red" title={title} {...button} />;
 };

@@ -1,10 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { databases } from './databases.js';
 import { datePicker } from './datePicker.js';
+import { files } from './files.js';
 import { notifications } from './notifications.js';
 import { secrets } from './secrets.js';
+import { sharing } from './sharing.js';
 
 /** Everything that the app asks of the phone itself. */
 export const device = {
@@ -14,6 +17,9 @@ export const device = {
   storage: AsyncStorage,
   secrets,
   databases,
+  files,
+  sharing,
+  openSettings,
   datePicker,
   notifications,
 };

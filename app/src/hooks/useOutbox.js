@@ -1,19 +1,38 @@
+import { Refusal, withoutPhoto } from '@hibinoki/domain';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { unsentPhotos } from '../services/photos/openPhotos.js';
 import { useAccount, useIsOnline } from './useAccount.js';
 
 // A write that goes straight through should not flash a warning.
 const GRACE_MS = 1500;
 
+/** Takes the photo out of its record too, or the family would go on waiting for it. */
+async function discardPhoto({ localCopy, photos, write }, photo) {
+  const { type, id } = photo.record;
+  const record = await localCopy.read((records) => records.get(type, id));
+  await write({ type, op: 'update', id, fields: withoutPhoto(type, record, photo.key) }).catch(
+    (error) => {
+      // The record is gone, or the photo was all that it held.
+      if (!(error instanceof Refusal)) throw error;
+    },
+  );
+  await photos.forget(photo);
+}
+
+/** All that the family has not received. An entry has a `write`, or else it is a photo. */
 export function useOutbox() {
-  const { outbox, send, resend } = useAccount();
-  const entries = useStore(outbox.store, (state) => state.entries);
+  const account = useAccount();
+  const { outbox, photos, send, resend } = account;
+  const writes = useStore(outbox.store, (state) => state.entries);
+  const held = useStore(photos.held.store, (state) => state.entries);
+  const entries = [...writes, ...unsentPhotos(held, writes)];
   return {
     waiting: entries.filter(({ refusal }) => !refusal),
     refused: entries.filter(({ refusal }) => refusal),
     send,
-    resend,
-    discard: outbox.remove,
+    resend: (entry) => (entry.write ? resend(entry) : photos.resend(entry)),
+    discard: (entry) => (entry.write ? outbox.remove(entry) : discardPhoto(account, entry)),
   };
 }
 

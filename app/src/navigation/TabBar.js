@@ -12,6 +12,7 @@ export const TabBar = ({ state, descriptors, navigation, insets }) => {
     <View style={{ backgroundColor: card, paddingBottom: insets.bottom }}>
       <View role="tablist" style={styles.tabs}>
         {state.routes.map(({ key, name }, at) => {
+          const { icon, Badge } = descriptors[key].options;
           const isOpen = at === state.index;
           const tone = isOpen ? 'rose' : 'muted';
           const open = () => {
@@ -28,11 +29,16 @@ export const TabBar = ({ state, descriptors, navigation, insets }) => {
               onPress={open}
             >
               <View style={[styles.icon, { backgroundColor: isOpen ? tint.rose : card }]}>
-                <Icon name={descriptors[key].options.icon} tone={tone} />
+                <Icon name={icon} tone={tone} />
               </View>
               <AppText variant="tab" bold={isOpen} tone={tone} maxFontSizeMultiplier={1.3}>
                 {t(`tabs.${name}`)}
               </AppText>
+              {Badge && (
+                <View style={styles.badge}>
+                  <Badge />
+                </View>
+              )}
             </Touchable>
           );
         })}
@@ -44,6 +50,7 @@ export const TabBar = ({ state, descriptors, navigation, insets }) => {
 const styles = StyleSheet.create({
   tabs: { ...COLUMN, flexDirection: 'row', paddingHorizontal: 2 },
   tab: { flexGrow: 1, alignItems: 'center', paddingVertical: SPACE.sm, gap: 2 },
+  badge: { position: 'absolute', top: SPACE.xs, left: '50%', marginLeft: SPACE.xs },
   icon: {
     width: 48,
     height: 30,

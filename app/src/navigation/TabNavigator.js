@@ -12,8 +12,8 @@ export const TabNavigator = () => {
   const hasChild = Boolean(useFamily().child);
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      {TABS.map(({ name, icon, screen, needsNoChild }) => (
-        <Tab.Screen key={name} name={name} options={{ icon }}>
+      {TABS.map(({ name, icon, Badge, screen, needsNoChild }) => (
+        <Tab.Screen key={name} name={name} options={{ icon, Badge }}>
           {() => (
             <ScreenStack
               screens={{ Root: hasChild || needsNoChild ? screen : NoChildScreen, ...tabScreens }}

@@ -1,6 +1,8 @@
 // The screen map. A feature lists `inTabs` the screens that keep the tab bar, and under `full`
 // those that cover it: editors and whatever else needs the keyboard or the whole screen.
+import { PhotoViewerScreen } from '../components/index.js';
 import { LogScreen, careScreens } from './care/index.js';
+import { DiaryScreen, DiaryTabBadge, diaryScreens } from './diary/index.js';
 import { familyScreens } from './family/index.js';
 import { HealthScreen } from './health/HealthScreen.js';
 import { HomeScreen } from './home/HomeScreen.js';
@@ -9,10 +11,21 @@ import { reminderScreens } from './reminders/index.js';
 import { syncScreens } from './sync/index.js';
 import { vaccineScreens } from './vaccines/index.js';
 
-const FEATURES = [careScreens, familyScreens, reminderScreens, syncScreens, vaccineScreens];
+const photoScreens = { full: { PhotoViewer: PhotoViewerScreen } };
+
+const FEATURES = [
+  careScreens,
+  diaryScreens,
+  familyScreens,
+  photoScreens,
+  reminderScreens,
+  syncScreens,
+  vaccineScreens,
+];
 
 export const TABS = [
   { name: 'Home', icon: 'home', screen: HomeScreen },
+  { name: 'Diary', icon: 'book-heart', screen: DiaryScreen, Badge: DiaryTabBadge },
   { name: 'Log', icon: 'chart-timeline-variant', screen: LogScreen },
   { name: 'Health', icon: 'heart-pulse', screen: HealthScreen },
   { name: 'More', icon: 'dots-horizontal', screen: MoreScreen, needsNoChild: true },

@@ -1,9 +1,11 @@
 import { addressWrite, toInstant } from '@hibinoki/domain';
 import { createStore } from 'zustand/vanilla';
 import { createApi } from '../api/createApi.js';
+import { openDraftStore } from '../stores/draftStore.js';
 import { folderIn } from '../stores/folderIn.js';
 import { openOutboxStore } from '../stores/outboxStore.js';
 import { openLocalCopy } from './localCopy/openLocalCopy.js';
+import { openPhotos } from './photos/openPhotos.js';
 import { createPuller } from './sync/createPuller.js';
 import { createSender } from './sync/createSender.js';
 
@@ -14,36 +16,59 @@ async function rereadScreens(queryClient, types) {
   await queryClient.invalidateQueries(reading);
 }
 
-/** One person's share of this phone: their outbox, their local copy and their connection. */
+/** One person's share of this phone: all that they have not sent, their local copy and their connection. */
 export async function openAccount({ token, user, onExpired, ...shared }) {
   const { device, queryClient } = shared;
-  const folder = folderIn(device.storage, `account/${user.id}`);
+  const { apiUrl, databases, files } = device;
+  const userId = user.id;
+  const folder = folderIn(device.storage, `account/${userId}`);
   const outbox = await openOutboxStore(folder.folder('outbox'));
-  const localCopy = await openLocalCopy({ databases: device.databases, userId: user.id, outbox });
+  const drafts = await openDraftStore(folder.folder('drafts'));
+  const localCopy = await openLocalCopy({ databases, userId, outbox });
   localCopy.subscribe((types) => rereadScreens(queryClient, types));
+  // The app may have ended between saving a record and erasing its draft.
+  await drafts.removeWhere(
+    ({ target: { op, type, id } }) =>
+      op === 'create' && localCopy.read((records) => records.find(type, id)),
+  );
 
   const connection = createStore(() => ({ isOnline: true, isCatchingUp: false }));
+  const noteExpiry = (error) => error?.code === 'signedOut' && onExpired();
   const api = createApi({
-    apiUrl: device.apiUrl,
+    apiUrl,
     token,
     onOutcome(error) {
       connection.setState({ isOnline: !['unreachable', 'databaseAway'].includes(error?.code) });
-      if (error?.code === 'signedOut') onExpired();
+      noteExpiry(error);
     },
   });
-  const sender = createSender({ api, outbox, localCopy, connection });
+  const parts = { userId, api, folder, outbox, drafts, localCopy, connection };
+
+  const photos = await openPhotos({
+    ...parts,
+    files,
+    folder: folder.folder('photos'),
+    // A line that is too weak for a photo may still carry text, so it does not count as offline.
+    api: createApi({ apiUrl, token, onOutcome: noteExpiry }),
+  });
+  const sender = createSender({ ...parts, onSaved: photos.release });
+  const send = () => Promise.all([sender.run(), photos.run()]);
+  const stop = () => [sender, photos].forEach((lane) => lane.stop());
+
+  async function onFamilies(families, { hasLeftAny }) {
+    const isOfAnother = ({ familyId }) => !families.some(({ id }) => id === familyId);
+    await drafts.removeWhere(isOfAnother);
+    await photos.forgetWhere(isOfAnother);
+    if (hasLeftAny) await files.clearCaches();
+  }
 
   return {
-    userId: user.id,
-    api,
-    folder,
-    outbox,
-    localCopy,
-    connection,
-    ...createPuller({ api, localCopy, connection }),
-    send: sender.run,
-    start: () => void sender.run(),
-    stop: sender.stop,
+    ...parts,
+    ...createPuller({ ...parts, onFamilies }),
+    photos,
+    send,
+    start: () => void send(),
+    stop,
 
     /** Saves `{ type, op, id, fields }` on the phone and resolves to the record as it now shows. */
     async write({ id = device.newId(), ...details }) {
@@ -59,11 +84,12 @@ export async function openAccount({ token, user, onExpired, ...shared }) {
       sender.run();
     },
 
-    /** The local copy always goes: the server can fill it again. */
+    /** The local copy and cached photos always go: the server can fill them again. */
     async close({ keepUnsent }) {
-      sender.stop();
+      stop();
       await localCopy.erase();
-      if (!keepUnsent) await folder.erase();
+      if (!keepUnsent) await Promise.all([folder.erase(), photos.erase()]);
+      await files.clearCaches();
     },
   };
 }

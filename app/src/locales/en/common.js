@@ -59,6 +59,11 @@ export default {
     collided: 'Two edits crossed. The one by {{name}} ({{when}}) replaced this:',
     restore: 'Bring this back',
   },
+  drafts: {
+    restored: 'This is the draft that you left.',
+    discard: 'Discard the draft',
+    notKept: 'Your draft could not be kept on this phone. Check that it has free space.',
+  },
   errors: {
     general: 'That did not work. Check that your phone has free space, then try again.',
     unreachable: 'Needs a connection. Check your signal, then try again.',

@@ -34,6 +34,10 @@ export default {
     inviteCodeHint: 'Ten letters and digits, from the person who created the family.',
     inviteHow: 'They install Hibinoki, choose “Join with invite code” and enter this.',
     validUntil: 'Valid until {{when}}',
+    sendInvite: 'Send the invitation',
+    inviteMessage:
+      'Join our family’s record on Hibinoki.\n{{url}}\n\nInvite code: {{code}}\nValid until {{when}}',
+    invited: 'You have an invitation. Get started or sign in, and you can join the family next.',
     copyCode: 'Copy the code',
     newCode: 'Make a new code',
     newCodeQuestion: 'Make a new code?',

@@ -34,6 +34,10 @@ export default {
     inviteCodeHint: '家族を作った方から受け取った、英数字10文字のコードです。',
     inviteHow: 'ひびのきを入れて「招待コードで参加」を選び、このコードを入力してもらってください。',
     validUntil: '{{when}}まで有効',
+    sendInvite: '招待を送る',
+    inviteMessage:
+      '「ひびのき」で、家族の記録に参加してください。\n{{url}}\n\n招待コード：{{code}}\n{{when}}まで有効です。',
+    invited: '招待が届いています。「はじめる」か「ログイン」のあと、家族に参加できます。',
     copyCode: 'コードをコピー',
     newCode: 'コードを作り直す',
     newCodeQuestion: 'コードを作り直しますか？',

@@ -1,6 +1,8 @@
+import { inviteCodeIn } from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/index.js';
 
+/** Takes the code, or the whole invitation pasted in. */
 export const InviteCodeField = (props) => {
   const { t } = useTranslation();
   return (
@@ -11,6 +13,7 @@ export const InviteCodeField = (props) => {
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}
+      tidy={(text) => inviteCodeIn(text) ?? text}
       {...props}
     />
   );

@@ -1,4 +1,4 @@
-import { groupInviteCode } from '@hibinoki/domain';
+import { dateIn, groupInviteCode } from '@hibinoki/domain';
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -16,16 +16,19 @@ import { RADIUS, SPACE } from '../../constants/theme.js';
 import { useAttempt } from '../../hooks/useAttempt.js';
 import { useNow, useToday } from '../../hooks/useClock.js';
 import { useColors } from '../../hooks/useColors.js';
+import { useFamily } from '../../hooks/useFamily.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useInvite } from '../../hooks/useInvite.js';
-import { usePrompts } from '../../hooks/useServices.js';
+import { useDevice, usePrompts } from '../../hooks/useServices.js';
 
-const CodeCard = ({ invite: { code, expiresAt }, renew }) => {
+const CodeCard = ({ invite: { code, url, expiresAt }, renew }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
   const attempt = useAttempt();
   const { notify } = usePrompts();
+  const { sharing } = useDevice();
+  const { timeZone } = useFamily();
   const backgroundColor = useColors().well;
   const isExpired = Date.parse(expiresAt) <= useNow();
   const renewal = t('family.newCode');
@@ -42,6 +45,9 @@ const CodeCard = ({ invite: { code, expiresAt }, renew }) => {
     );
   }
 
+  const when = format.date(dateIn(expiresAt, timeZone));
+  const send = () =>
+    sharing.shareText(t('family.inviteMessage', { url, code: groupInviteCode(code), when }));
   const copy = () => setStringAsync(code).then(() => notify(t('common.copied')));
   const question = {
     title: t('family.newCodeQuestion'),
@@ -63,8 +69,18 @@ const CodeCard = ({ invite: { code, expiresAt }, renew }) => {
       <AppText variant="detail" tone="muted" centered>
         {t('family.validUntil', { when: format.moment(expiresAt, today) })}
       </AppText>
-      <AppButton icon="content-copy" title={t('family.copyCode')} onPress={() => attempt(copy)} />
-      <AppButton kind="tinted" title={renewal} onPress={() => attempt(renew, question)} />
+      <AppButton
+        icon="export-variant"
+        title={t('family.sendInvite')}
+        onPress={() => attempt(send)}
+      />
+      <AppButton
+        kind="tinted"
+        icon="content-copy"
+        title={t('family.copyCode')}
+        onPress={() => attempt(copy)}
+      />
+      <AppButton kind="text" title={renewal} onPress={() => attempt(renew, question)} />
     </Card>
   );
 };

@@ -1,5 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { AppButton, AppText, ButtonRow, Card, FieldValues, Pill } from '../../components/index.js';
+import { StyleSheet } from 'react-native';
+import {
+  AppButton,
+  AppText,
+  ButtonRow,
+  Card,
+  FieldValues,
+  Photo,
+  Pill,
+} from '../../components/index.js';
+import { RADIUS } from '../../constants/theme.js';
 import { useAttempt } from '../../hooks/useAttempt.js';
 import { useOutbox } from '../../hooks/useOutbox.js';
 import { errorText } from '../../utils/errorText.js';
@@ -10,9 +20,11 @@ export const OutboxCard = ({ entry }) => {
   const attempt = useAttempt();
   const { write, refusal } = entry;
 
-  const title = t([`records.${write.type}.ops.${write.op}`, `sync.ops.${write.op}`], {
-    record: t(`records.${write.type}.name`),
-  });
+  const title = write
+    ? t([`records.${write.type}.ops.${write.op}`, `sync.ops.${write.op}`], {
+        record: t(`records.${write.type}.name`),
+      })
+    : t('photos.name');
   const status = refusal
     ? { tone: 'red', text: t('sync.refused') }
     : { tone: 'amber', text: t('sync.waiting') };
@@ -25,7 +37,11 @@ export const OutboxCard = ({ entry }) => {
 
   return (
     <Card title={title} aside={<Pill {...status} />}>
-      <FieldValues type={write.type} values={write.fields} />
+      {write ? (
+        <FieldValues type={write.type} values={write.fields} />
+      ) : (
+        <Photo isTiny photoKey={entry.key} purpose={entry.purpose} style={styles.photo} />
+      )}
       {refusal && (
         <>
           <AppText variant="detail" tone="red">
@@ -49,3 +65,5 @@ export const OutboxCard = ({ entry }) => {
     </Card>
   );
 };
+
+const styles = StyleSheet.create({ photo: { width: 128, height: 96, borderRadius: RADIUS.tile } });

@@ -11,10 +11,12 @@ import {
 } from '../../components/index.js';
 import { SPACE } from '../../constants/theme.js';
 import { useAuth } from '../../hooks/useAuth.js';
+import { usePreference } from '../../hooks/useServices.js';
 
 export const WelcomeScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const { wasExpired } = useAuth();
+  const [inviteCode] = usePreference('inviteCode');
   const opening = (screen) => () => navigation.navigate(screen);
 
   return (
@@ -33,6 +35,9 @@ export const WelcomeScreen = ({ navigation }) => {
           </AppText>
         </View>
         {wasExpired && <Banner tone="amber" text={t('welcome.expired')} />}
+        {inviteCode && (
+          <Banner tone="green" icon="email-heart-outline" text={t('family.invited')} />
+        )}
         <AppButton title={t('welcome.start')} onPress={opening('NewAccount')} />
         <AppButton kind="card" title={t('family.joinWithCode')} onPress={opening('InviteCode')} />
         <AppButton kind="text" tone="ink" title={t('welcome.signIn')} onPress={opening('SignIn')} />

@@ -4,6 +4,7 @@ import { createReader } from './createReader.js';
 import { previewWrite } from './previewWrite.js';
 import { clearPending, dropFamily, storeConfirmed, storeCursor, storePending } from './rows.js';
 import { inTransaction, prepareSchema } from './schema.js';
+import { dropUnseen, noteUnseen } from './unseen.js';
 
 const changesIn = ({ children, members, role: _role, ...family }) => [
   savedChange('family', family),
@@ -53,17 +54,22 @@ export async function openLocalCopy({ databases, userId, outbox }) {
     return changes[0].record;
   }
 
+  async function storeChanges(changes) {
+    await inTransaction(sql, () => storeConfirmed(sql, changes));
+    announce(changes);
+  }
+
   /** A write leaves the outbox only once its result is here. The sender redraws after a batch. */
   async function settle(entry, changes) {
-    await inTransaction(sql, () => storeConfirmed(sql, changes));
+    await storeChanges(changes);
     await outbox.remove(entry);
-    announce(changes);
   }
 
   async function storePage(childId, { changes, cursor }) {
     // The family may have left this phone while the page was on its way.
     if (!(await read.find('child', childId))) return;
     await inTransaction(sql, async () => {
+      await noteUnseen(sql, changes, userId);
       await storeConfirmed(sql, changes);
       await storeCursor(sql, childId, cursor);
     });
@@ -79,6 +85,17 @@ export async function openLocalCopy({ databases, userId, outbox }) {
       for (const { id } of left) await dropFamily(sql, id);
     });
     await redrawOutbox(left.length > 0 ? Object.values(definitions) : changes);
+    return { hasLeftAny: left.length > 0 };
+  }
+
+  async function markSeen(records) {
+    await inTransaction(sql, () =>
+      dropUnseen(
+        sql,
+        records.map(({ id }) => id),
+      ),
+    );
+    announce([{ type: 'unseen' }]);
   }
 
   async function erase() {
@@ -95,6 +112,8 @@ export async function openLocalCopy({ databases, userId, outbox }) {
     settle: (entry, changes) => inTurn(() => settle(entry, changes)),
     setAside: (entry, refusal) => inTurn(() => outbox.setRefusal(entry, refusal)),
     redrawOutbox: () => inTurn(() => redrawOutbox()),
+    storeChanges: (changes) => inTurn(() => storeChanges(changes)),
+    markSeen: (records) => inTurn(() => markSeen(records)),
     storePage: (childId, page) => inTurn(() => storePage(childId, page)),
     storeFamilies: (families) => inTurn(() => storeFamilies(families)),
     erase: () => inTurn(erase),

@@ -10,6 +10,9 @@ const MIGRATIONS = [
    CREATE INDEX by_kind ON confirmed (parent_id, type, kind, starts);
    CREATE INDEX by_family ON confirmed (type, family_id, starts);
    CREATE TABLE cursors (child_id TEXT PRIMARY KEY, cursor TEXT NOT NULL);`,
+  // A phone's first sync brings years of diary, of which only the last few days count as news.
+  `CREATE TABLE unseen (id TEXT PRIMARY KEY);
+   CREATE TABLE news_since AS SELECT strftime('%Y-%m-%dT%H:%M', 'now', '-3 days') AS instant;`,
 ];
 
 // `pending` is what the outbox would make of it, rebuilt at will. Screens read `records`: the

@@ -5,7 +5,7 @@ const LONGEST_WAIT_MS = 60_000;
  * Runs `pass`, never twice at once. While it throws or resolves to false there is work left, and
  * it runs again: after a growing wait, and at once when the connection comes back.
  */
-export function createLane(pass, connection) {
+export function createLane(pass, connection, onStop) {
   let current = Promise.resolve();
   let next = null;
   let failures = 0;
@@ -39,6 +39,7 @@ export function createLane(pass, connection) {
       isStopped = true;
       clearTimeout(timer);
       unsubscribe();
+      onStop?.();
     },
   };
 }

@@ -1,15 +1,15 @@
 import { deletedChange } from '@hibinoki/domain';
 import pLimit from 'p-limit';
 
-/** Brings the server's state into the local copy. */
-export function createPuller({ api, localCopy, connection }) {
+/** Brings the server's state into the local copy. `onFamilies` hears which are still ours. */
+export function createPuller({ api, localCopy, connection, onFamilies }) {
   // In turn, or an answer from before joining a family could arrive last and drop that family.
   const inTurn = pLimit(1);
 
   const pullFamilies = () =>
     inTurn(async () => {
       const me = await api('get', '/me');
-      await localCopy.storeFamilies(me.families);
+      await onFamilies(me.families, await localCopy.storeFamilies(me.families));
       return me;
     });
 

@@ -5,13 +5,15 @@ import { createOwnEdits } from './createOwnEdits.js';
 
 const idsNamedBy = ({ id, fields }) => [id, ...Object.values(fields)];
 
-/** Sends the outbox in order, until it is empty. */
-export function createSender({ api, outbox, localCopy, connection }) {
+/** Sends the outbox in order, until it is empty. `onSaved(type, record)` hears of each result. */
+export function createSender({ api, outbox, localCopy, connection, onSaved }) {
   const ownEdits = createOwnEdits();
 
   async function send(entry) {
     const { method, path, body } = requestFor(ownEdits.rebase(entry.write));
     const { record, changes } = await api(method, path, { body, key: entry.key });
+    // While the write is still in the outbox, so that a crash here repeats both.
+    await onSaved(entry.write.type, record);
     await localCopy.settle(entry, changes);
     ownEdits.note(body?.baseVersion, record);
   }

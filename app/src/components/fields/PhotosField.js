@@ -1,0 +1,77 @@
+import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/theme.js';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker.js';
+import { useDevice } from '../../hooks/useServices.js';
+import { AppButton } from '../AppButton.js';
+import { Banner } from '../Banner.js';
+import { ButtonRow } from '../ButtonRow.js';
+import { FieldFrame } from './FieldFrame.js';
+import { PhotoTile, PreparingTile } from './PhotoTile.js';
+
+const SOURCE_ICONS = { library: 'image-multiple-outline', camera: 'camera-outline' };
+
+/** Holds a list of at most `limits.max` photo keys, which can be reordered and removed. */
+export const PhotosField = ({ name, purpose, limits, ...frame }) => {
+  const { t } = useTranslation();
+  const { openSettings } = useDevice();
+  const { getValues } = useFormContext();
+  const { field, fieldState } = useController({ name });
+  const keys = field.value;
+  const room = limits.max - keys.length;
+  const { pick, isPreparing, trouble } = usePhotoPicker({
+    purpose,
+    room,
+    onAdd: (key) => field.onChange([...getValues(name), key]),
+  });
+
+  return (
+    <FieldFrame
+      {...frame}
+      limits={limits}
+      hint={t('photos.counter', { length: keys.length, ...limits })}
+      error={fieldState.error}
+    >
+      {(keys.length > 0 || isPreparing) && (
+        <View style={styles.tiles}>
+          {keys.map((key, at) => (
+            <PhotoTile key={key} {...{ keys, at, purpose }} onChange={field.onChange} />
+          ))}
+          {isPreparing && <PreparingTile />}
+        </View>
+      )}
+      {trouble && (
+        <Banner
+          tone="red"
+          icon="alert-circle-outline"
+          text={t(`photos.trouble.${trouble}`, { ...limits })}
+        >
+          {trouble === 'denied' && (
+            <AppButton
+              kind="card"
+              title={t('photos.openSettings')}
+              onPress={() => openSettings()}
+            />
+          )}
+        </Banner>
+      )}
+      <ButtonRow>
+        {Object.entries(SOURCE_ICONS).map(([source, icon]) => (
+          <AppButton
+            key={source}
+            kind="tinted"
+            icon={icon}
+            title={t(`photos.sources.${source}`)}
+            disabled={room <= 0 || isPreparing}
+            onPress={() => pick(source)}
+          />
+        ))}
+      </ButtonRow>
+    </FieldFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+});

@@ -1,0 +1,1 @@
+export const DIARY_LOOK = { icon: 'book-heart', tone: 'rose' };

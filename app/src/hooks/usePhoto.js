@@ -1,0 +1,29 @@
+import { isPhotoFor } from '@hibinoki/domain';
+import { useStore } from 'zustand';
+import { useAccount } from './useAccount.js';
+import { useFamily } from './useFamily.js';
+import { useLocalQuery } from './useRecords.js';
+
+/**
+ * Where to draw a photo from. `source` is null while it is on its way from another phone. One that
+ * is still on this phone has its `progress` while it uploads, or `hasFailed`.
+ */
+export function usePhoto(key, { purpose, size }) {
+  const { photos } = useAccount();
+  const familyId = useFamily().family?.id;
+  const held = useStore(photos.held.store, ({ entries }) => entries.find((one) => one.key === key));
+  const progress = useStore(photos.progress, (fractions) => fractions[key]);
+  const isHeld = Boolean(held);
+
+  const { data: source } = useLocalQuery({
+    key: ['photo', key, { familyId, purpose, size, isHeld }],
+    types: ['media'],
+    keepPrevious: true,
+    async read(records) {
+      if (isHeld) return photos.heldSource(key);
+      const isServed = isPhotoFor(await records.get('media', key), { familyId, purpose });
+      return isServed ? photos.servedSource(key, size) : null;
+    },
+  });
+  return { source, progress, hasFailed: Boolean(held?.refusal) };
+}

@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppButton,
+  AppDialog,
+  AppText,
+  Choice,
+  ChoiceGroup,
+  Icon,
+  QueryState,
+  Touchable,
+} from '../../components/index.js';
+import { SPACE, TARGET } from '../../constants/theme.js';
+import { useDiaryMonths } from '../../hooks/useDiary.js';
+import { useFormat } from '../../hooks/useFormat.js';
+
+const MonthChoices = ({ months, shown, onPick }) => {
+  const format = useFormat();
+  return [...new Set(months.map((month) => month.slice(0, 4)))].map((year) => {
+    const title = format.date(`${year}-01-01`, 'diaryYear');
+    return (
+      <View key={year} style={styles.year}>
+        <AppText variant="detail" bold tone="muted">
+          {title}
+        </AppText>
+        <ChoiceGroup label={title}>
+          {months
+            .filter((month) => month.startsWith(year))
+            .map((month) => (
+              <Choice
+                key={month}
+                title={format.date(`${month}-01`, 'diaryMonthAlone')}
+                label={format.date(`${month}-01`, 'diaryMonth')}
+                isChosen={month === shown}
+                style={styles.month}
+                onPress={() => onPick(month)}
+              />
+            ))}
+        </ChoiceGroup>
+      </View>
+    );
+  });
+};
+
+/** Names the month at the top of the feed, and jumps to another. */
+export const MonthBar = ({ shownDate, view: { childId, month }, onView }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const query = useDiaryMonths(childId, { enabled: isChoosing });
+  const shown = shownDate?.slice(0, 7) ?? month;
+  if (!shown) return null;
+
+  const title = format.date(`${shown}-01`, 'diaryMonth');
+  const jumpTo = (picked) => {
+    setIsChoosing(false);
+    onView({ childId, month: picked });
+  };
+
+  return (
+    <View style={styles.bar}>
+      <Touchable
+        label={format.facts(title, t('diary.jump'))}
+        style={styles.button}
+        onPress={() => setIsChoosing(true)}
+      >
+        <AppText bold maxFontSizeMultiplier={1.5}>
+          {title}
+        </AppText>
+        <Icon name="chevron-down" size={20} />
+      </Touchable>
+      {month && (
+        <AppButton kind="text" tone="ink" title={t('diary.toNewest')} onPress={() => jumpTo()} />
+      )}
+      {isChoosing && (
+        <AppDialog title={t('diary.jump')} onDismiss={() => setIsChoosing(false)}>
+          <QueryState query={query}>
+            {(months) => <MonthChoices {...{ months, shown }} onPick={jumpTo} />}
+          </QueryState>
+        </AppDialog>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  button: {
+    minHeight: TARGET.least,
+    paddingHorizontal: SPACE.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+  },
+  year: { gap: SPACE.sm },
+  month: { minWidth: 72 },
+});

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { usePermission, useWrites } from '../../hooks/useWrites.js';
+
+/** A DeleteButton's props for an entry or a comment, if this person may delete it. */
+export function useDeletion(type, record) {
+  const { t } = useTranslation();
+  const writes = useWrites(type);
+  const may = usePermission(type);
+  if (!record || !may('delete', record)) return null;
+  const words = t(`records.${type}.deletion`, { returnObjects: true });
+  return { ...words, remove: () => writes.remove(record) };
+}

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { photoForm } from './photoForm.js';
 
 /**
  * The API as one person, for scripts and tests. `call` gives `{ status, body, headers }` whatever
@@ -43,6 +44,11 @@ export function apiClient(url, token) {
     delete: succeeding('delete'),
     /** Adds a record to a collection such as '/care-events', and gives the record. */
     create: async (path, fields) => (await post(path, { id: randomUUID(), ...fields })).record,
+    /** Uploads a photo's bytes to a family's diary, unless `fields` say otherwise, and gives its key. */
+    async addPhoto(family, bytes, fields) {
+      const use = { familyId: family.id, key: randomUUID(), purpose: 'diary', ...fields };
+      return (await post('/media', photoForm(use, bytes))).key;
+    },
   };
 }
 

@@ -1,6 +1,7 @@
 import { dateIn, plusDays, plusMonths } from '@hibinoki/domain';
 import { apiClient, joinFamily, signUp } from './apiClient.js';
 import { seedCare } from './seedCare.js';
+import { seedDiary } from './seedDiary.js';
 import { seedVaccines } from './seedVaccines.js';
 
 export const SAMPLE_PASSWORD = 'hibinoki-sample';
@@ -10,7 +11,7 @@ export const SAMPLE_PEOPLE = {
   grandmother: { email: 'baaba@hibinoki.test', displayName: 'ばあば' },
 };
 
-const FEATURES = [seedCare, seedVaccines];
+const FEATURES = [seedCare, seedDiary, seedVaccines];
 
 /** Makes the Sato family through the API, dated from today, unless it is there already. */
 export async function seedSampleFamily(

@@ -4,8 +4,6 @@ import { PASSWORD } from '../../test/support/people.js';
 import { datePicker } from '../src/device/datePicker.js';
 import { press, renderApp } from './support/renderApp.js';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 test('a new person signs up, creates a family with the phone’s date picker, and reaches Home', async () => {

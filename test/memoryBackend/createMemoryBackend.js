@@ -4,6 +4,7 @@ import { accountCalls } from './accountCalls.js';
 import { createRecordStore } from './createRecordStore.js';
 import { familyCalls } from './familyCalls.js';
 import { recordCalls } from './recordCalls.js';
+import { shareCalls } from './shareCalls.js';
 
 export const refusing = (status, code, fields) => ({ status, body: { error: { code, fields } } });
 
@@ -22,6 +23,7 @@ export function createMemoryBackend() {
     ...accountCalls(state),
     ...familyCalls(state),
     ...recordCalls(state),
+    ...shareCalls(state),
   });
   let fault = null;
 

@@ -1,4 +1,11 @@
-import { applyWrite, forbidden, memberIdOf, notFound, savedChange } from '@hibinoki/domain';
+import {
+  applyWrite,
+  deletedChange,
+  forbidden,
+  memberIdOf,
+  notFound,
+  savedChange,
+} from '@hibinoki/domain';
 
 /** Every family's records in memory, as `{ familyId, childId, change }`. */
 export function createRecordStore() {
@@ -46,6 +53,7 @@ export function createRecordStore() {
     save: (type, record) =>
       file(record.familyId ?? record.id, savedChange(type, { ...record, version: nextVersion() }))
         .record,
+    remove: (type, id) => file(fileOf(type, id).familyId, deletedChange(type, id, nextVersion())),
 
     async apply(write, { userId, now }) {
       const family = familyOf(write.anchor, userId);

@@ -45,6 +45,9 @@ export async function browserPhone(
     item: (testId) =>
       shown(page.getByTestId(testId)).and(page.locator(':not([aria-hidden=true] *)')),
     tap: (name) => role('button', name).click(),
+    /** Three taps that land before the screen has redrawn. */
+    tapThrice: (name) =>
+      role('button', name).evaluate((button) => [1, 2, 3].forEach(() => button.click())),
     choose: (name) => role('radio', name).click(),
     openTab: (name) => role('tab', new RegExp(`^${name}`)).click(),
     type: (label, text) => role('textbox', label).fill(text),

@@ -38,6 +38,26 @@ export const careFields = (child, fields) => ({
 export const logCare = (person, child, fields) =>
   person.create('/care-events', careFields(child, fields));
 
+export const entryFields = (child, fields) => ({
+  id: randomUUID(),
+  childId: child.id,
+  date: '2025-06-10',
+  text: 'A good day',
+  ...fields,
+});
+
+export const writeEntry = (person, child, fields) =>
+  person.create('/entries', entryFields(child, fields));
+
+export const linkIn = (mail) => mail.text.match(/http\S+/)[0];
+
+/** Shares an entry with one new address, and gives the `share` and the `path` that was mailed. */
+export async function shareEntry(person, entry, inbox) {
+  const { share } = await person.post(`/entries/${entry.id}/share`, { recipients: [newEmail()] });
+  const mail = inbox.mails.find(({ to }) => to.text === share.recipients[0]);
+  return { share, path: new URL(linkIn(mail)).pathname };
+}
+
 /** Follows a child's changes list to its end. */
 export async function pull(person, child, since = '') {
   const page = await person.get(`/children/${child.id}/changes?since=${since}`);

@@ -26,11 +26,11 @@ export async function openAccount({ token, user, onExpired, ...shared }) {
   const drafts = await openDraftStore(folder.folder('drafts'));
   const localCopy = await openLocalCopy({ databases, userId, outbox });
   localCopy.subscribe((types) => rereadScreens(queryClient, types));
-  // The app may have ended between saving a record and erasing its draft.
-  await drafts.removeWhere(
-    ({ target: { op, type, id } }) =>
-      op === 'create' && localCopy.read((records) => records.find(type, id)),
-  );
+  await drafts.removeWhere(async ({ target: { op, type, id } }) => {
+    const known = await localCopy.read((records) => records.find(type, id));
+    // The app may have ended between saving a new record and erasing its draft.
+    return known && (op === 'create' || known.deleted);
+  });
 
   const connection = createStore(() => ({ isOnline: true, isCatchingUp: false }));
   const noteExpiry = (error) => error?.code === 'signedOut' && onExpired();

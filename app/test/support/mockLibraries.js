@@ -13,3 +13,6 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+// A bare element, so that a test can call its handlers as the phone's picker would.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

@@ -44,6 +44,7 @@ export const CommentComposer = ({ entry, onSend }) => {
         <View style={styles.box}>
           <TextBox
             multiline
+            rows={field.value === '' ? 1 : undefined}
             label={t('comments.write')}
             placeholder={t('comments.write')}
             value={field.value}

@@ -16,7 +16,7 @@ async function rereadScreens(queryClient, types) {
   await queryClient.invalidateQueries(reading);
 }
 
-/** One person's share of this phone: all that they have not sent, their local copy and their connection. */
+/** One person's share of this phone: what is unsent, their local copy and their connection. */
 export async function openAccount({ token, user, onExpired, ...shared }) {
   const { device, queryClient } = shared;
   const { apiUrl, databases, files } = device;

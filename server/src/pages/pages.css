@@ -125,31 +125,30 @@ h2,
   text-decoration: none;
 }
 
-/* No photo is cropped. With an odd number, the first takes a whole row. */
+/* Each photo's width follows its shape, so a row has one height and nothing is cropped. */
 .photos {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(15rem, 100%), 1fr));
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
   gap: 0.6rem;
 }
 .photos a {
-  overflow: hidden;
-  border-radius: 12px;
-  background: var(--well);
+  flex: calc(var(--ratio) * 100) 1 calc(var(--ratio) * 13rem);
+  max-width: calc(var(--ratio) * var(--tallest, 32rem));
+  min-width: 0;
   break-inside: avoid;
-}
-.photos a:first-child:nth-last-child(odd) {
-  grid-column: 1 / -1;
 }
 .photos img {
   display: block;
   width: 100%;
-  height: 100%;
-  max-height: 30rem;
-  object-fit: contain;
+  height: auto;
+  border-radius: 12px;
+  background: var(--well);
 }
 
 @media print {
   :root {
+    --tallest: 20rem;
     font-size: 12pt;
   }
   body {
@@ -163,9 +162,6 @@ h2,
   .card {
     padding: 0;
     box-shadow: none;
-  }
-  .photos img {
-    max-height: 22rem;
   }
   .screen-only {
     display: none;

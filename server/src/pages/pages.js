@@ -1,5 +1,4 @@
 // The few pages that people without the app see. The address of each is a secret.
-import { hash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { Eta } from 'eta';
 import { WORDS } from './words.js';
@@ -13,7 +12,7 @@ const PRIVATE_HEADERS = {
   'Content-Security-Policy': [
     "default-src 'none'",
     "img-src 'self'",
-    `style-src 'sha256-${hash('sha256', css, 'base64')}'`,
+    "style-src 'unsafe-inline'",
     "base-uri 'none'",
     "form-action 'none'",
     "frame-ancestors 'none'",

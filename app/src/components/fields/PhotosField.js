@@ -12,18 +12,21 @@ import { PhotoTile, PreparingTile } from './PhotoTile.js';
 
 const SOURCE_ICONS = { library: 'image-multiple-outline', camera: 'camera-outline' };
 
-/** Holds a list of at most `limits.max` photo keys, which can be reordered and removed. */
+const asList = (value) => [value ?? []].flat();
+
+/** Holds a list of at most `limits.max` photo keys or, when that is 1, one key or null. */
 export const PhotosField = ({ name, purpose, limits, ...frame }) => {
   const { t } = useTranslation();
   const { openSettings } = useDevice();
   const { getValues } = useFormContext();
   const { field, fieldState } = useController({ name });
-  const keys = field.value;
+  const keys = asList(field.value);
+  const setKeys = (list) => field.onChange(limits.max > 1 ? list : (list[0] ?? null));
   const room = limits.max - keys.length;
   const { pick, isPreparing, trouble } = usePhotoPicker({
     purpose,
     room,
-    onAdd: (key) => field.onChange([...getValues(name), key]),
+    onAdd: (key) => setKeys([...asList(getValues(name)), key]),
   });
 
   return (
@@ -36,7 +39,7 @@ export const PhotosField = ({ name, purpose, limits, ...frame }) => {
       {(keys.length > 0 || isPreparing) && (
         <View style={styles.tiles}>
           {keys.map((key, at) => (
-            <PhotoTile key={key} {...{ keys, at, purpose }} onChange={field.onChange} />
+            <PhotoTile key={key} {...{ keys, at, purpose }} onChange={setKeys} />
           ))}
           {isPreparing && <PreparingTile />}
         </View>

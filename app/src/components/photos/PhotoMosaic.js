@@ -53,8 +53,12 @@ export const PhotoMosaic = ({ keys, purpose, isPreview }) => {
         </View>
       ))}
       {rest.length > 0 && (
-        <View style={styles.more}>
-          <Pill tone="muted" text={t('photos.more', { number: rest.length })} />
+        <View style={styles.count}>
+          <Pill
+            tone="muted"
+            icon="image-multiple-outline"
+            text={t('photos.count', { count: keys.length })}
+          />
         </View>
       )}
     </View>
@@ -64,10 +68,11 @@ export const PhotoMosaic = ({ keys, purpose, isPreview }) => {
 const styles = StyleSheet.create({
   mosaic: { borderRadius: RADIUS.tile, overflow: 'hidden', gap: SPACE.xs },
   row: { flexDirection: 'row', gap: SPACE.xs },
-  single: { aspectRatio: 4 / 3 },
+  // Square, so that neither a portrait nor a landscape loses much.
+  single: { aspectRatio: 1 },
   leading: { aspectRatio: 8 / 5 },
   fill: { flex: 1 },
   large: { flex: 2 },
   beside: { flex: 1, gap: SPACE.xs },
-  more: { position: 'absolute', right: SPACE.sm, bottom: SPACE.sm },
+  count: { position: 'absolute', left: SPACE.sm, bottom: SPACE.sm },
 });

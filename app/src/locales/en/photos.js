@@ -5,7 +5,6 @@ export default {
     count_other: '{{count}} photos',
     counter: '{{length}} of {{max}} photos',
     numbered: 'Photo {{number}} of {{total}}',
-    more: '+{{number}}',
     sources: { library: 'Library', camera: 'Camera' },
     remove: 'Remove photo {{number}}',
     moveEarlier: 'Move photo {{number}} earlier',

@@ -4,7 +4,6 @@ export default {
     count: '写真 {{count}}枚',
     counter: '{{length}} / {{max}}枚',
     numbered: '写真 {{number}} / {{total}}',
-    more: 'ほか{{number}}枚',
     sources: { library: '写真を選ぶ', camera: 'カメラ' },
     remove: '{{number}}枚目を外す',
     moveEarlier: '{{number}}枚目を前へ',

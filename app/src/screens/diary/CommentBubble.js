@@ -36,7 +36,7 @@ export const CommentBubble = ({ comment, isOwn, isNew }) => {
       )}
       <View style={[styles.bubble, look]}>
         <View style={styles.signature}>
-          <AppText variant="detail" bold style={styles.shrinking}>
+          <AppText variant="detail" bold numberOfLines={2} style={styles.shrinking}>
             {nameOf(comment.authorId)}
           </AppText>
           <AppText variant="chip" tone="muted" style={styles.shrinking}>
@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
   own: { borderTopRightRadius: SPACE.xs },
   theirs: { borderTopLeftRadius: SPACE.xs, marginLeft: SPACE.sm },
   signature: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
-  shrinking: { flexShrink: 1 },
+  shrinking: { maxWidth: '100%' },
 });

@@ -15,7 +15,7 @@ const COUNTER_FROM = COMMENT_LIMITS.max * 0.8;
 /** Only its button sends: Enter makes a new line, or confirms a Japanese conversion. */
 export const CommentComposer = ({ entry, onSend }) => {
   const { t } = useTranslation();
-  const backgroundColor = useColors().card;
+  const { card, divider } = useColors();
   const { isShared } = useShares(entry);
   const { form, submit, draft } = useDraftEditor({
     type: 'comment',
@@ -34,7 +34,7 @@ export const CommentComposer = ({ entry, onSend }) => {
   });
 
   return (
-    <View style={[styles.composer, { backgroundColor }]}>
+    <View style={[styles.composer, { backgroundColor: card, borderColor: divider }]}>
       {isShared && (
         <AppText variant="chip" tone="amber" maxFontSizeMultiplier={1.5}>
           {t('comments.readOutside')}
@@ -46,7 +46,7 @@ export const CommentComposer = ({ entry, onSend }) => {
             multiline
             rows={field.value === '' ? 1 : undefined}
             label={t('comments.write')}
-            placeholder={t('comments.write')}
+            placeholder={t('records.comment.name')}
             value={field.value}
             hasError={Boolean(fault)}
             style={styles.input}
@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
   composer: {
     marginHorizontal: SPACE.lg,
     marginBottom: SPACE.sm,
+    borderWidth: 1,
     borderRadius: RADIUS.card,
     padding: SPACE.sm + 2,
     gap: SPACE.xs + 2,

@@ -21,14 +21,18 @@ export const EntryBody = ({ entry }) => {
   return (
     <View style={styles.body}>
       <Card>
-        <View style={styles.top}>
-          <View style={styles.heading}>
-            <EntryHeading entry={entry} />
-          </View>
-          {deletion && <DeleteButton isIcon {...deletion} />}
-        </View>
-        <PhotoMosaic keys={entry.photoKeys} purpose="diary" />
+        <EntryHeading
+          entry={entry}
+          aside={
+            deletion && (
+              <View style={styles.corner}>
+                <DeleteButton isIcon {...deletion} />
+              </View>
+            )
+          }
+        />
         {Boolean(entry.text) && <AppText selectable>{entry.text.trimEnd()}</AppText>}
+        <PhotoMosaic keys={entry.photoKeys} purpose="diary" />
         <EntryShares entry={entry} />
       </Card>
       {lastEdit && (
@@ -44,6 +48,5 @@ export const EntryBody = ({ entry }) => {
 
 const styles = StyleSheet.create({
   body: { gap: SPACE.md },
-  top: { flexDirection: 'row' },
-  heading: { flex: 1 },
+  corner: { margin: -SPACE.sm - 2 },
 });

@@ -31,11 +31,13 @@ const EntryForm = ({ entry, childId }) => {
     values: entryFormInput.parse(entry ?? { childId: childId ?? child.id, date: today }),
   });
   const children = family.children.map(({ id, name }) => ({ value: id, title: name }));
+  // A draft may be about a child who has since been deleted.
+  const hasChoice = children.some(({ value }) => value !== editor.form.getValues('childId'));
 
   return (
     <EditorScreen title={t(entry ? 'diary.edit' : 'diary.write')} {...{ editor, deletion }}>
       <Card>
-        {!entry && children.length > 1 && (
+        {!entry && hasChoice && (
           <ChoiceField name="childId" label={t('diary.about')} options={children} />
         )}
         <DateField {...field('date')} max={today} />

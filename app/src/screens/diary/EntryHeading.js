@@ -23,7 +23,7 @@ export const EntryHeading = ({ entry, aside }) => {
       <MemberDisc userId={entry.authorId} />
       <View style={styles.words}>
         <View style={styles.line}>
-          <AppText bold style={styles.name}>
+          <AppText bold numberOfLines={2} style={styles.name}>
             {nameOf(entry.authorId)}
           </AppText>
           {aside}
@@ -37,7 +37,7 @@ export const EntryHeading = ({ entry, aside }) => {
 };
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  heading: { flexDirection: 'row', gap: SPACE.md },
   words: { flex: 1 },
   line: {
     flexDirection: 'row',
@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACE.sm,
   },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
 });

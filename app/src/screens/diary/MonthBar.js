@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  AppButton,
   AppDialog,
   AppText,
   Choice,
@@ -14,6 +13,15 @@ import {
 import { SPACE, TARGET } from '../../constants/theme.js';
 import { useDiaryMonths } from '../../hooks/useDiary.js';
 import { useFormat } from '../../hooks/useFormat.js';
+
+const BarButton = ({ icon, title, ...props }) => (
+  <Touchable style={styles.button} {...props}>
+    <AppText bold maxFontSizeMultiplier={1.5}>
+      {title}
+    </AppText>
+    <Icon name={icon} size={20} />
+  </Touchable>
+);
 
 const MonthChoices = ({ months, shown, onPick }) => {
   const format = useFormat();
@@ -60,19 +68,13 @@ export const MonthBar = ({ shownDate, view: { childId, month }, onView }) => {
 
   return (
     <View style={styles.bar}>
-      <Touchable
+      <BarButton
+        icon="chevron-down"
+        title={title}
         label={format.facts(title, t('diary.jump'))}
-        style={styles.button}
         onPress={() => setIsChoosing(true)}
-      >
-        <AppText bold maxFontSizeMultiplier={1.5}>
-          {title}
-        </AppText>
-        <Icon name="chevron-down" size={20} />
-      </Touchable>
-      {month && (
-        <AppButton kind="text" tone="ink" title={t('diary.toNewest')} onPress={() => jumpTo()} />
-      )}
+      />
+      {month && <BarButton icon="arrow-up" title={t('diary.toNewest')} onPress={() => jumpTo()} />}
       {isChoosing && (
         <AppDialog title={t('diary.jump')} onDismiss={() => setIsChoosing(false)}>
           <QueryState query={query}>

@@ -66,6 +66,7 @@ export async function openPhotos({ api, files, userId, folder, drafts, ...accoun
       uploader.run();
     },
 
-    erase: () => files.removeFolder(directory),
+    // Each is forgotten first, so that a late reply finds none to release.
+    erase: () => forgetWhere(() => true).then(() => files.removeFolder(directory)),
   };
 }

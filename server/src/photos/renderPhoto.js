@@ -5,7 +5,8 @@ import sharp from 'sharp';
 const RASTER_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'tiff', 'heif'];
 
 export const RENDITIONS = {
-  full: { quality: 90 },
+  // Optimised coding holds the whole image a second time, which doubles the server's memory.
+  full: { quality: 90, optimiseCoding: false },
   screen: { quality: 82, side: 1600 },
   thumb: { quality: 78, side: 480 },
 };
@@ -23,11 +24,11 @@ function refuseUnreadable() {
 }
 
 /** sharp converts an embedded profile to sRGB, and writes no metadata unless it is asked to. */
-const render = (path, { side, quality }) =>
+const render = (path, { side, ...encoding }) =>
   sharp(path, { autoOrient: true, failOn: 'error' })
     .resize(side, side, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality })
+    .jpeg(encoding)
     .toBuffer()
     .catch(refuseUnreadable);
 

@@ -1,6 +1,6 @@
 export default {
   tabs: { Diary: 'Diary' },
-  time: { patterns: { diaryYear: 'yyyy', diaryMonth: 'MMMM yyyy', diaryMonthAlone: 'MMM' } },
+  time: { patterns: { wholeYear: 'yyyy', monthAlone: 'MMM' } },
   diary: {
     write: 'Write an entry',
     writeFirst: 'Write the first entry',

@@ -1,6 +1,6 @@
 export default {
   tabs: { Diary: '日記' },
-  time: { patterns: { diaryYear: 'yyyy年', diaryMonth: 'yyyy年M月', diaryMonthAlone: 'M月' } },
+  time: { patterns: { wholeYear: 'yyyy年', monthAlone: 'M月' } },
   diary: {
     write: '日記を書く',
     writeFirst: '最初の日記を書く',

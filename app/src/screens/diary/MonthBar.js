@@ -26,7 +26,7 @@ const BarButton = ({ icon, title, ...props }) => (
 const MonthChoices = ({ months, shown, onPick }) => {
   const format = useFormat();
   return [...new Set(months.map((month) => month.slice(0, 4)))].map((year) => {
-    const title = format.date(`${year}-01-01`, 'diaryYear');
+    const title = format.date(`${year}-01-01`, 'wholeYear');
     return (
       <View key={year} style={styles.year}>
         <AppText variant="detail" bold tone="muted">
@@ -38,8 +38,8 @@ const MonthChoices = ({ months, shown, onPick }) => {
             .map((month) => (
               <Choice
                 key={month}
-                title={format.date(`${month}-01`, 'diaryMonthAlone')}
-                label={format.date(`${month}-01`, 'diaryMonth')}
+                title={format.date(`${month}-01`, 'monthAlone')}
+                label={format.date(`${month}-01`, 'wholeMonth')}
                 isChosen={month === shown}
                 style={styles.month}
                 onPress={() => onPick(month)}
@@ -60,7 +60,7 @@ export const MonthBar = ({ shownDate, view: { childId, month }, onView }) => {
   const shown = shownDate?.slice(0, 7) ?? month;
   if (!shown) return null;
 
-  const title = format.date(`${shown}-01`, 'diaryMonth');
+  const title = format.date(`${shown}-01`, 'wholeMonth');
   const jumpTo = (picked) => {
     setIsChoosing(false);
     onView({ childId, month: picked });

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 
-export const COLOURS = {
+const COLOURS = {
   red: [220, 30, 30],
   green: [30, 160, 60],
   blue: [30, 60, 220],

@@ -9,7 +9,7 @@ class Unreachable extends Error {
 }
 
 /** The body of our server's reply. Throws its Refusal, or Unreachable for anyone else's reply. */
-export function readReply({ status, data }) {
+function readReply({ status, data }) {
   if (status >= 200 && status < 300 && data && typeof data === 'object') return data;
   const { code, fields } = data?.error ?? {};
   throw typeof code === 'string' ? new Refusal(status, code, fields) : new Unreachable();

@@ -50,7 +50,7 @@ async function setUp(t) {
         target: { type: 'entry', op: 'create', id },
         values: { photoKeys },
       }),
-    unsent: () => unsentPhotos(phone.account.photos.held.store.getState().entries, phone.entries()),
+    unsent: () => unsentPhotos(phone.account.photos.held.all(), phone.entries()),
     arrived: async () =>
       coloursOf(
         owner,
@@ -100,6 +100,29 @@ test('an unreadable and a missing photo show as failed, and the good one arrives
     unsent().map(({ refusal }) => refusal.code),
     ['unsupportedType', 'unsupportedType'],
   );
+});
+
+test('a failed photo stops counting once its entry no longer has it', async (t) => {
+  const { phone, pick, post, write, unsent } = await setUp(t);
+  const { id } = await post([await pick()]);
+  await until(() => unsent()[0].refusal);
+  await write('update', id, { photoKeys: [] });
+  await phone.sync();
+  await phone.account.photos.run();
+  assert.deepEqual(unsent(), []);
+});
+
+test('a photo still goes when the edit that took it out is refused', async (t) => {
+  const { phone, breakUploads, pick, post, write, arrived } = await setUp(t);
+  const broken = breakUploads(dropLine);
+  const { id } = await post([await pick('red')]);
+  await phone.sync();
+  t.mock.method(phone.device, 'newId', () => 'a key that the server refuses');
+  await write('update', id, { photoKeys: [] });
+  await phone.sync();
+  broken.restore();
+  await phone.sync();
+  assert.deepEqual([phone.entries()[0].refusal.code, await arrived()], ['invalid', ['red']]);
 });
 
 test('a diaper does not wait for a photo that hangs', async (t) => {

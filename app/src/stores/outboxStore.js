@@ -8,12 +8,13 @@ import { createStore } from 'zustand/vanilla';
 export async function openOutboxStore(folder) {
   const stored = (await folder.values()).sort((a, b) => a.order - b.order);
   const store = createStore(() => ({ entries: stored }));
+  const all = () => store.getState().entries;
   const change = (update) => store.setState(({ entries }) => ({ entries: update(entries) }));
   let lastOrder = stored.at(-1)?.order ?? 0;
 
   /** Does nothing to an entry that has left meanwhile. */
   async function amend({ key }, details) {
-    const entry = store.getState().entries.find((other) => other.key === key);
+    const entry = all().find((other) => other.key === key);
     if (!entry) return;
     const amended = { ...entry, ...details };
     await folder.set(key, amended);
@@ -22,9 +23,10 @@ export async function openOutboxStore(folder) {
 
   return {
     store,
+    all,
     amend,
     setRefusal: (entry, refusal) => amend(entry, { refusal }),
-    waiting: () => store.getState().entries.filter(({ refusal }) => !refusal),
+    waiting: () => all().filter(({ refusal }) => !refusal),
 
     async add(details) {
       const entry = { ...details, order: (lastOrder += 1) };

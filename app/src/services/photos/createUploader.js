@@ -5,6 +5,9 @@ import { createLane } from '../sync/createLane.js';
 // A photo may take minutes on a slow line, so only a spell with no progress ends a try.
 const STALL_MS = 60_000;
 
+// Without the outbox laid over it: an edit there may yet be refused.
+const ON_SERVER = 'SELECT body FROM confirmed WHERE type = ? AND id = ?';
+
 /** Sends each held photo that a `record` on the server names, one at a time and in order. */
 export function createUploader({ api, files, held, pathOf, forget, progress, ...account }) {
   const { outbox, localCopy, connection } = account;
@@ -31,9 +34,10 @@ export function createUploader({ api, files, held, pathOf, forget, progress, ...
 
   async function upload(photo) {
     const { type, id } = photo.record;
-    const known = await localCopy.read((records) => records.find(type, id));
-    const isTakenOut = known && !photoKeysIn(type, known.record).includes(photo.key);
-    if (isTakenOut) return held.amend(photo, { record: null });
+    const [known] = await localCopy.read((records) => records.select(ON_SERVER, [type, id]));
+    const isTakenOut = known && !photoKeysIn(type, JSON.parse(known.body)).includes(photo.key);
+    if (isTakenOut) return held.amend(photo, { record: null, refusal: null });
+    if (photo.refusal) return;
 
     if (!(await files.has(pathOf(photo)))) throw new Refusal(415, 'unsupportedType');
     const { changes } = await api('post', '/media', { adapter: () => transfer(photo) });
@@ -44,7 +48,7 @@ export function createUploader({ api, files, held, pathOf, forget, progress, ...
   return createLane(
     async (isStopped) => {
       let isDone = true;
-      for (const photo of held.waiting().filter(({ record }) => record)) {
+      for (const photo of held.all().filter(({ record }) => record)) {
         // A write that is still to go may delete the record, or take this photo out of it.
         if (isStopped() || outbox.waiting().some(({ write }) => write.id === photo.record.id))
           continue;

@@ -18,7 +18,6 @@ export function unsentPhotos(held, outboxEntries) {
 export async function openPhotos({ api, files, userId, folder, drafts, ...account }) {
   const { outbox } = account;
   const held = await openOutboxStore(folder);
-  const heldNow = () => held.store.getState().entries;
   const progress = createStore(() => ({}));
   // Relative, because an app update can move the documents folder.
   const directory = `photos/${userId}`;
@@ -28,11 +27,11 @@ export async function openPhotos({ api, files, userId, folder, drafts, ...accoun
     await held.remove(photo);
     await files.remove(pathOf(photo));
   }
-  const forgetWhere = (isUnwanted) => Promise.all(heldNow().filter(isUnwanted).map(forget));
+  const forgetWhere = (isUnwanted) => Promise.all(held.all().filter(isUnwanted).map(forget));
 
   // Done now, while no form is open that could be showing one of them.
   const wanted = [
-    ...unsentPhotos(heldNow(), outbox.store.getState().entries).map(({ key }) => key),
+    ...unsentPhotos(held.all(), outbox.all()).map(({ key }) => key),
     ...drafts.all().flatMap(({ target, values }) => photoKeysIn(target.type, values)),
   ];
   await forgetWhere(({ key }) => !wanted.includes(key));

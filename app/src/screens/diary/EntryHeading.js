@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACE.sm,
   },
-  name: { maxWidth: '100%' },
+  name: { flexGrow: 1, flexBasis: 110 },
 });

@@ -5,7 +5,6 @@ import { App } from '../App.js';
 import { datePicker } from '../src/device/datePicker.js';
 import { press, renderApp, settle } from './support/renderApp.js';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),

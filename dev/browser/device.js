@@ -1,7 +1,7 @@
 import { databases } from './databases.js';
 import { datePicker } from './datePicker.js';
 import { files } from './files.js';
-import { notifications } from './notifications.js';
+import { notifications, openSettings } from './notifications.js';
 import { sharing } from './sharing.js';
 import { tabStorage } from './tabStorage.js';
 
@@ -16,7 +16,7 @@ export const device = {
   databases,
   files,
   sharing,
-  openSettings: async () => alert('A phone would open its Settings here.'),
+  openSettings,
   datePicker,
   notifications,
 };

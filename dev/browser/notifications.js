@@ -18,6 +18,8 @@ setInterval(centre.deliverDue, 1000);
 export const notifications = {
   ...centre,
   // On a phone, the app comes back to the front after Settings.
-  openSettings: () =>
-    centre.openSettings().then(() => document.dispatchEvent(new Event('visibilitychange'))),
 };
+
+/** Stands in for the Settings app, where notifications can be allowed after all. */
+export const openSettings = () =>
+  centre.openSettings().then(() => document.dispatchEvent(new Event('visibilitychange')));

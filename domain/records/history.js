@@ -9,9 +9,13 @@ export const changedFields = (record, fields) =>
 /** The history after an edit. Its line keeps any value that it overwrote without having seen it. */
 export function historyAfter(before, { by, at, version, fields, baseVersion }) {
   const unseen = before.history.filter((line) => line.version > (baseVersion ?? Infinity));
+  // Version 0 means that the sender never saw the record, as when two phones fill one slot.
+  const missedCreation = baseVersion === 0 && before.authorId !== by;
   // When even the oldest kept line is unseen, a dropped one may have set any field.
+  const missedAny = missedCreation || unseen.length === KEPT_LINES;
   const collided = fields.filter(
-    (name) => unseen.length === KEPT_LINES || unseen.some((line) => line.fields.includes(name)),
+    (name) =>
+      (missedAny && before[name] !== null) || unseen.some((line) => line.fields.includes(name)),
   );
   const line = { by, at, version, fields };
   if (collided.length > 0) {

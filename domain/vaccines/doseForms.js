@@ -51,7 +51,7 @@ export function dosePosts(dose, { vaccineCode: product, ...wanted }) {
   }
   const changed = changedFields(record ?? EMPTY, wanted);
   if (Object.keys(changed).length === 0) return [];
-  return [{ ...slotOf(record ?? dose), ...changed, baseVersion: record?.version }];
+  return [{ ...slotOf(record ?? dose), ...changed, baseVersion: record?.version ?? 0 }];
 }
 
 export const tickedAmong = (doses, keys) => doses.filter(({ key }) => keys.includes(key));

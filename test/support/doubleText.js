@@ -19,7 +19,7 @@ export const doubleText = (page) =>
     function scaleNewText() {
       const hasText = (element) =>
         [...element.childNodes].some(({ nodeType }) => nodeType === Node.TEXT_NODE);
-      const sizes = [...document.querySelectorAll('#root *:not(svg *)')]
+      const sizes = [...document.querySelectorAll('body *:not(svg *)')]
         .filter(
           (element) =>
             !scaled.has(element) && (hasText(element) || element.matches('input, textarea')),

@@ -1,4 +1,3 @@
-import { openSettings } from 'expo-linking';
 import { getCalendars } from 'expo-localization';
 import * as Notifications from 'expo-notifications';
 
@@ -25,7 +24,6 @@ const present = (notice, trigger) =>
 /** A notice is `{ id, at, title, body, opens }`. */
 export const notifications = {
   timeZone: () => getCalendars()[0].timeZone,
-  openSettings,
 
   /** `{ granted, canAskAgain }`. Its `status` is no use: Android says "denied" before asking. */
   permission: () => Notifications.getPermissionsAsync(),

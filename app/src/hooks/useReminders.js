@@ -16,7 +16,7 @@ export function useReminders() {
     permission,
     shouldAsk: permission === 'unasked' && hasWaiting,
     askPermission: reminders.askPermission,
-    openSettings: device.notifications.openSettings,
+    openSettings: device.openSettings,
     isOn: (source) => !muted.includes(source),
     turn: (source, isOn) =>
       setMuted(isOn ? muted.filter((name) => name !== source) : [...muted, source]),

@@ -53,7 +53,7 @@ export const PhotosField = ({ name, purpose, limits, ...frame }) => {
           {trouble === 'denied' && (
             <AppButton
               kind="card"
-              title={t('photos.openSettings')}
+              title={t('common.openSettings')}
               onPress={() => openSettings()}
             />
           )}

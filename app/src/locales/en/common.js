@@ -26,6 +26,7 @@ export default {
     loading: 'Loading',
     next: 'Next',
     none: 'None',
+    openSettings: 'Open Settings',
     optional: '{{label}} (optional)',
     other: 'Other',
     retry: 'Try again',

@@ -17,7 +17,6 @@ export default {
     failed: 'Not sent',
     onItsWay: 'On its way',
     notLoaded: 'Not loaded',
-    openSettings: 'Open Settings',
     trouble: {
       denied:
         'Hibinoki is not allowed to use the camera. Allow it in Settings, or choose a photo from your library.',

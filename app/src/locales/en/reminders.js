@@ -6,7 +6,6 @@ export default {
     why: 'Allow notifications to be reminded before each vaccination, whoever planned it.',
     allow: 'Allow',
     denied: 'Notifications are off for Hibinoki, so this phone cannot remind you.',
-    openSettings: 'Open Settings',
     mailToo: 'Get emails',
     onThisPhone: 'On this phone, at 9:00',
     byMail: 'By email',

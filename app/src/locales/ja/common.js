@@ -26,6 +26,7 @@ export default {
     loading: '読み込み中',
     next: '次へ',
     none: 'なし',
+    openSettings: '設定を開く',
     optional: '{{label}}（任意）',
     other: 'その他',
     retry: 'もう一度試す',

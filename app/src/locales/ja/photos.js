@@ -16,7 +16,6 @@ export default {
     failed: '送信失敗',
     onItsWay: '到着待ち',
     notLoaded: '読み込めません',
-    openSettings: '設定を開く',
     trouble: {
       denied:
         'カメラの使用が許可されていません。「設定」で許可するか、撮影済みの写真を選んでください。',

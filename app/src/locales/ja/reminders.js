@@ -6,7 +6,6 @@ export default {
     why: '通知を許可すると、家族のだれが入れた予定でも、予防接種の前にお知らせします。',
     allow: '許可する',
     denied: 'ひびのきの通知がオフのため、この端末にはお知らせが届きません。',
-    openSettings: '設定を開く',
     mailToo: 'メールで受信',
     onThisPhone: 'この端末への通知（朝9:00）',
     byMail: 'メール',

@@ -28,7 +28,7 @@ export const PermissionBanner = ({ isInSettings }) => {
       <ButtonRow>
         <AppButton
           kind={isDenied ? 'card' : 'filled'}
-          title={isDenied ? t('reminders.openSettings') : t('reminders.allow')}
+          title={isDenied ? t('common.openSettings') : t('reminders.allow')}
           onPress={() => attempt(isDenied ? openSettings : askPermission)}
         />
         {!isInSettings && !user.emailConfirmed && (

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Pill } from '../../components/index.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useVaccinations } from '../../hooks/useVaccinations.js';
-import { usePermissionNotices } from '../reminders/index.js';
 import { useVaccineWords } from './useVaccineWords.js';
 
 /** For Home: the next appointment, or else the next thing to do. */
@@ -14,8 +13,7 @@ export function useVaccineNotices() {
   const { child } = useFamily();
   const { vaccinations } = useVaccinations();
   const words = useVaccineWords();
-  const permissionNotices = usePermissionNotices();
-  if (!vaccinations || !takesPrompts(child)) return permissionNotices;
+  if (!vaccinations || !takesPrompts(child)) return [];
 
   const row = (key, details) => ({
     key: `vaccines/${key}`,
@@ -45,5 +43,5 @@ export function useVaccineNotices() {
   const overdue = appointments.filter(({ isOverdue }) => isOverdue).slice(-1);
   const coming = appointments.find(({ isOverdue }) => !isOverdue);
   const unbooked = looksUncopied ? toCopy : suggestions.slice(0, 1).map(toBook);
-  return [overdue.map(booked), coming ? booked(coming) : unbooked, permissionNotices].flat();
+  return [overdue.map(booked), coming ? booked(coming) : unbooked].flat();
 }

@@ -71,7 +71,7 @@ test('scheduled notices are listed as they were given, and cancelled one by one 
   expect(Notifications.dismissAllNotificationsAsync.mock.calls).toEqual([[]]);
 });
 
-test('permission is read without asking, asked for on request, and changed in Settings', async () => {
+test('permission is read without asking, and asked for on request', async () => {
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
   expect(await notifications.permission()).toEqual({ granted: false, canAskAgain: true });
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();

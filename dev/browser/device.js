@@ -1,5 +1,6 @@
 import { databases } from './databases.js';
 import { datePicker } from './datePicker.js';
+import { dialer } from './dialer.js';
 import { files } from './files.js';
 import { notifications, openSettings } from './notifications.js';
 import { sharing } from './sharing.js';
@@ -18,5 +19,6 @@ export const device = {
   sharing,
   openSettings,
   datePicker,
+  dialer,
   notifications,
 };

@@ -2,7 +2,10 @@ import { dateIn, plusDays, plusMonths } from '@hibinoki/domain';
 import { apiClient, joinFamily, signUp } from './apiClient.js';
 import { seedCare } from './seedCare.js';
 import { seedDiary } from './seedDiary.js';
+import { seedGrowth } from './seedGrowth.js';
+import { seedHandbook } from './seedHandbook.js';
 import { seedVaccines } from './seedVaccines.js';
+import { seedVisits } from './seedVisits.js';
 
 export const SAMPLE_PASSWORD = 'hibinoki-sample';
 export const SAMPLE_PEOPLE = {
@@ -11,7 +14,7 @@ export const SAMPLE_PEOPLE = {
   grandmother: { email: 'baaba@hibinoki.test', displayName: 'ばあば' },
 };
 
-const FEATURES = [seedCare, seedDiary, seedVaccines];
+const FEATURES = [seedCare, seedDiary, seedVaccines, seedVisits, seedHandbook, seedGrowth];
 
 /** Makes the Sato family through the API, dated from today, unless it is there already. */
 export async function seedSampleFamily(

@@ -11,6 +11,7 @@ import { photoRoutes } from './photos/routes.js';
 import { recordRoutes } from './records/routes.js';
 import { reminderRoutes } from './reminders/index.js';
 import { shareRoutes } from './shares/routes.js';
+import { supportRoutes } from './support/routes.js';
 
 const FEATURES = [
   recordRoutes,
@@ -19,6 +20,7 @@ const FEATURES = [
   photoRoutes,
   shareRoutes,
   reminderRoutes,
+  supportRoutes,
 ];
 
 export function createApp(context) {

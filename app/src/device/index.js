@@ -4,6 +4,7 @@ import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { databases } from './databases.js';
 import { datePicker } from './datePicker.js';
+import { dialer } from './dialer.js';
 import { files } from './files.js';
 import { notifications } from './notifications.js';
 import { secrets } from './secrets.js';
@@ -21,5 +22,6 @@ export const device = {
   sharing,
   openSettings,
   datePicker,
+  dialer,
   notifications,
 };

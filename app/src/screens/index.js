@@ -2,25 +2,39 @@
 // those that cover it: editors and whatever else needs the keyboard or the whole screen.
 import { PhotoViewerScreen } from '../components/index.js';
 import { LogScreen, careScreens } from './care/index.js';
+import { clinicScreens } from './clinics/index.js';
 import { DiaryScreen, DiaryTabBadge, diaryScreens } from './diary/index.js';
+import { doctorScreens } from './doctor/index.js';
 import { familyScreens } from './family/index.js';
+import { growthScreens } from './growth/index.js';
+import { handbookScreens } from './handbook/index.js';
 import { HealthScreen } from './health/HealthScreen.js';
 import { HomeScreen } from './home/HomeScreen.js';
 import { MoreScreen } from './more/MoreScreen.js';
+import { photobookScreens } from './photobook/index.js';
 import { reminderScreens } from './reminders/index.js';
 import { syncScreens } from './sync/index.js';
+import { teethScreens } from './teeth/index.js';
 import { vaccineScreens } from './vaccines/index.js';
+import { visitScreens } from './visits/index.js';
 
 const photoScreens = { full: { PhotoViewer: PhotoViewerScreen } };
 
 const FEATURES = [
   careScreens,
+  clinicScreens,
   diaryScreens,
+  doctorScreens,
   familyScreens,
+  growthScreens,
+  handbookScreens,
   photoScreens,
+  photobookScreens,
   reminderScreens,
   syncScreens,
+  teethScreens,
   vaccineScreens,
+  visitScreens,
 ];
 
 export const TABS = [

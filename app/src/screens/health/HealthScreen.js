@@ -2,7 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ScreenFrame, ScreenScroll } from '../../components/index.js';
 import { SPACE } from '../../constants/theme.js';
+import { ClinicsTile } from '../clinics/index.js';
+import { GrowthTile } from '../growth/index.js';
+import { HandbookTile } from '../handbook/index.js';
+import { TeethTile } from '../teeth/index.js';
 import { VaccinationsTile } from '../vaccines/index.js';
+import { VisitsTile } from '../visits/index.js';
 
 /** The hub. Each feature gives one component that draws a HealthTile. */
 export const HealthScreen = () => {
@@ -12,6 +17,11 @@ export const HealthScreen = () => {
       <ScreenScroll>
         <View style={styles.tiles}>
           <VaccinationsTile />
+          <VisitsTile />
+          <ClinicsTile />
+          <HandbookTile />
+          <GrowthTile />
+          <TeethTile />
         </View>
       </ScreenScroll>
     </ScreenFrame>

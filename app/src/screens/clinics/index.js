@@ -1,0 +1,2 @@
+export const clinicScreens = {};
+export const ClinicsTile = () => null;

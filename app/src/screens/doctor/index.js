@@ -1,0 +1,2 @@
+export const doctorScreens = {};
+export const useDoctorNotices = () => [];

@@ -1,0 +1,2 @@
+export const growthScreens = {};
+export const GrowthTile = () => null;

@@ -1,0 +1,3 @@
+export const handbookScreens = {};
+export const useHandbookNotices = () => [];
+export const HandbookTile = () => null;

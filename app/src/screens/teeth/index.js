@@ -1,0 +1,2 @@
+export const teethScreens = {};
+export const TeethTile = () => null;

@@ -1,0 +1,3 @@
+export const visitScreens = {};
+export const useVisitNotices = () => [];
+export const VisitsTile = () => null;

@@ -5,7 +5,11 @@ import { definitions, deletedChange, savedChange } from '@hibinoki/domain';
 export const columnOf = (key) => key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
 const NOTE_CHANGE = `
-  counted AS (UPDATE family_counters SET last_version = $4 WHERE family_id = $3)
+  counted AS (
+    UPDATE family_counters
+    SET last_version = $4, eras = eras || jsonb_build_object(current_era(), $4::bigint)
+    WHERE family_id = $3
+  )
   INSERT INTO changes (type, id, family_id, version, deleted, child_id)
   VALUES ($1, $2, $3, $4, $5, $6)
   ON CONFLICT (id, type) DO UPDATE SET version = $4, deleted = $5 WHERE changes.family_id = $3

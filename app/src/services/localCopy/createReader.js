@@ -10,6 +10,13 @@ const CONDITIONS = {
   after: 'starts > ?',
 };
 
+const HAVING = 'SELECT body FROM records WHERE type = ? AND body ->> ? = ?';
+const CURSOR = 'SELECT cursor FROM cursors WHERE child_id = ?';
+const DELETED_CHILDREN = "SELECT id FROM confirmed WHERE type = 'child' AND body IS NULL";
+const UNLISTED = `
+  SELECT id || '@' || version AS state FROM confirmed
+  WHERE is_listed = 0 AND family_id = ? AND (child_id = ? OR child_id IS NULL)`;
+
 /** Reads the local copy with the outbox laid over it, for screens and for `applyWrite`. */
 export function createReader(sql) {
   /** Any query on the `records` view. */
@@ -47,9 +54,6 @@ export function createReader(sql) {
     return [...touching, ...(await list({ ...events, kind: 'sleep', after: to, limit: 1 }))];
   }
 
-  const HAVING = 'SELECT body FROM records WHERE type = ? AND body ->> ? = ?';
-  const CURSOR = 'SELECT cursor FROM cursors WHERE child_id = ?';
-
   return {
     select,
     list,
@@ -57,6 +61,9 @@ export function createReader(sql) {
     sleepsAround,
     get: async (type, id) => (await find(type, id))?.record ?? null,
     having: async (type, key, value) => bodies(await select(HAVING, [type, key, value])),
+    deletedChildIds: async () => (await select(DELETED_CHILDREN)).map(({ id }) => id),
+    unlisted: async ({ familyId, id }) =>
+      (await select(UNLISTED, [familyId, id])).map(({ state }) => state),
     cursorOf: async (childId) => (await select(CURSOR, [childId]))[0]?.cursor,
   };
 }

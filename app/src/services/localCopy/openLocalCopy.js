@@ -29,7 +29,10 @@ export async function openLocalCopy({ databases, userId, outbox }) {
   let isErased = false;
 
   // One job at a time, so that no read sees half of a change.
-  const inTurn = (job) => queue(() => (isErased ? Promise.reject(new Error('Erased')) : job()));
+  const inTurn =
+    (job) =>
+    (...details) =>
+      queue(() => (isErased ? Promise.reject(new Error('Erased')) : job(...details)));
 
   function announce(changes) {
     const types = new Set(changes.map(({ type }) => type));
@@ -61,30 +64,36 @@ export async function openLocalCopy({ databases, userId, outbox }) {
 
   /** A write leaves the outbox only once its result is here. The sender redraws after a batch. */
   async function settle(entry, changes) {
-    await storeChanges(changes);
+    await inTransaction(sql, () => storeConfirmed(sql, changes));
     await outbox.remove(entry);
   }
 
-  async function storePage(childId, { changes, cursor }) {
-    // The family may have left this phone while the page was on its way.
-    if (!(await read.find('child', childId))) return;
+  /** False when the family has left, or been fetched afresh, while the page was on its way. */
+  async function storePage(childId, since, { changes, cursor }) {
+    if (!(await read.get('child', childId)) || (await read.cursorOf(childId)) !== since)
+      return false;
     await inTransaction(sql, async () => {
       await noteUnseen(sql, changes, userId);
-      await storeConfirmed(sql, changes);
+      await storeConfirmed(sql, changes, { isListed: true });
       await storeCursor(sql, childId, cursor);
     });
     await redrawOutbox(changes);
+    return true;
   }
 
-  async function storeFamilies(families) {
+  /** All that is held of a family goes if it is not among these, or if its id is in `afresh`. */
+  async function storeFamilies(families, afresh) {
     const changes = families.flatMap(changesIn);
     const known = await read.list({ type: 'family' });
-    const left = known.filter(({ id }) => !families.some((family) => family.id === id));
+    const left = known
+      .map(({ id }) => id)
+      .filter((id) => !families.some((family) => family.id === id));
+    const dropped = [...left, ...afresh];
     await inTransaction(sql, async () => {
+      for (const id of dropped) await dropFamily(sql, id);
       await storeConfirmed(sql, changes);
-      for (const { id } of left) await dropFamily(sql, id);
     });
-    await redrawOutbox(left.length > 0 ? Object.values(definitions) : changes);
+    await redrawOutbox(dropped.length > 0 ? Object.values(definitions) : changes);
     return { hasLeftAny: left.length > 0 };
   }
 
@@ -107,16 +116,16 @@ export async function openLocalCopy({ databases, userId, outbox }) {
   await redrawOutbox();
 
   return {
-    read: (reading) => inTurn(() => reading(read)),
-    add: (entry) => inTurn(() => add(entry)),
-    settle: (entry, changes) => inTurn(() => settle(entry, changes)),
-    setAside: (entry, refusal) => inTurn(() => outbox.setRefusal(entry, refusal)),
-    redrawOutbox: () => inTurn(() => redrawOutbox()),
-    storeChanges: (changes) => inTurn(() => storeChanges(changes)),
-    markSeen: (records) => inTurn(() => markSeen(records)),
-    storePage: (childId, page) => inTurn(() => storePage(childId, page)),
-    storeFamilies: (families) => inTurn(() => storeFamilies(families)),
-    erase: () => inTurn(erase),
+    read: inTurn((reading) => reading(read)),
+    add: inTurn(add),
+    settle: inTurn(settle),
+    setAside: inTurn(outbox.setRefusal),
+    redrawOutbox: inTurn(redrawOutbox),
+    storeChanges: inTurn(storeChanges),
+    markSeen: inTurn(markSeen),
+    storePage: inTurn(storePage),
+    storeFamilies: inTurn(storeFamilies),
+    erase: inTurn(erase),
 
     /** `listener` gets the Set of record types that may have changed. */
     subscribe(listener) {

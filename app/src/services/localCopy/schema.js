@@ -1,14 +1,16 @@
-// `confirmed` holds what the server has said, with a null body for a deletion. Append to this
-// list and never edit it: each phone runs the steps that it has not run yet.
+// `confirmed` holds what the server has said, with a null body for a deletion. A row `is_listed`
+// once it has come in a changes list, and not only in a reply.
+// Append to this list and never edit it: each phone runs the steps that it has not run yet.
 const MIGRATIONS = [
   `CREATE TABLE confirmed (
-     type TEXT NOT NULL, id TEXT NOT NULL, version INTEGER NOT NULL,
+     type TEXT NOT NULL, id TEXT NOT NULL, version INTEGER NOT NULL, is_listed INTEGER NOT NULL,
      family_id TEXT, child_id TEXT, parent_id TEXT, kind TEXT, starts TEXT, ends TEXT, body TEXT,
      PRIMARY KEY (id, type)
    );
    CREATE INDEX by_span ON confirmed (parent_id, type, ends, starts);
    CREATE INDEX by_kind ON confirmed (parent_id, type, kind, starts);
    CREATE INDEX by_family ON confirmed (type, family_id, starts);
+   CREATE INDEX unlisted ON confirmed (family_id) WHERE is_listed = 0;
    CREATE TABLE cursors (child_id TEXT PRIMARY KEY, cursor TEXT NOT NULL);`,
   // A phone's first sync brings years of diary, of which only the last few days count as news.
   `CREATE TABLE unseen (id TEXT PRIMARY KEY);

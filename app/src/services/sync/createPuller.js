@@ -1,43 +1,61 @@
-import { deletedChange } from '@hibinoki/domain';
+import { Refusal, deletedChange } from '@hibinoki/domain';
 import pLimit from 'p-limit';
+
+// Each of these can mean that the server was restored from a backup, and so went back in time.
+const GONE_BACK = ['staleCursor', 'notFound'];
 
 /** Brings the server's state into the local copy. `onFamilies` hears which are still ours. */
 export function createPuller({ api, localCopy, connection, onFamilies }) {
   // In turn, or an answer from before joining a family could arrive last and drop that family.
   const inTurn = pLimit(1);
 
-  const pullFamilies = () =>
+  /** `distrusted` are the ids of families whose records must be fetched afresh. */
+  const pullFamilies = (...distrusted) =>
     inTurn(async () => {
+      const deletedIds = await localCopy.read((records) => records.deletedChildIds());
       const me = await api('get', '/me');
-      await onFamilies(me.families, await localCopy.storeFamilies(me.families));
+      const revived = me.families.filter(({ children }) =>
+        children.some(({ id }) => deletedIds.includes(id)),
+      );
+      const afresh = [...distrusted, ...revived.map(({ id }) => id)];
+      await onFamilies(me.families, await localCopy.storeFamilies(me.families, afresh));
       return me;
     });
 
-  async function pullPages(childId) {
-    let since = await localCopy.read((records) => records.cursorOf(childId));
+  async function pullPages(child) {
+    const unlisted = () => localCopy.read((records) => records.unlisted(child));
+    const promised = await unlisted();
+    let since = await localCopy.read((records) => records.cursorOf(child.id));
     for (let hasMore = true; hasMore;) {
-      const page = await api('get', `/children/${childId}/changes`, { params: { since } });
+      const page = await api('get', `/children/${child.id}/changes`, { params: { since } });
       if (page.hasMore) connection.setState({ isCatchingUp: true });
-      if (page.cursor !== since) await localCopy.storePage(childId, page);
+      if (page.cursor !== since && !(await localCopy.storePage(child.id, since, page))) return;
       ({ cursor: since, hasMore } = page);
     }
+    // A reply may have been newer than our cursor, so a cursor that still holds is not enough.
+    const isMissing =
+      promised.length > 0 && (await unlisted()).some((one) => promised.includes(one));
+    if (isMissing) throw new Refusal(410, 'staleCursor');
   }
 
   async function pullChild(childId) {
+    const child = await localCopy.read((records) => records.get('child', childId));
+    if (!child) return;
     try {
-      await pullPages(childId);
+      await pullPages(child);
     } catch (error) {
       if (error.code === 'deleted') {
-        const changes = [deletedChange('child', childId, Number.MAX_SAFE_INTEGER)];
-        return await localCopy.storePage(childId, { changes, cursor: '' });
+        return await localCopy.storeChanges([deletedChange('child', childId, child.version + 1)]);
       }
-      // A refusal changes nothing here: only /me can say that a family is no longer ours.
-      if (error.code === 'forbidden' || error.code === 'notFound') await pullFamilies();
-      throw error;
+      // A refusal changes nothing by itself: only /me can say that a family is no longer ours.
+      if (error.code === 'forbidden') await pullFamilies();
+      if (!GONE_BACK.includes(error.code)) throw error;
+      await pullFamilies(child.familyId);
+      await pullPages(child);
     } finally {
       connection.setState({ isCatchingUp: false });
     }
   }
 
-  return { pullFamilies, pullChild };
+  return { pullFamilies: () => pullFamilies(), pullChild };
 }

@@ -41,7 +41,8 @@ export function createSender({ api, outbox, localCopy, connection, onSaved }) {
       }
     } finally {
       const left = new Set(outbox.waiting());
-      if (entries.some((entry) => !left.has(entry))) await localCopy.redrawOutbox();
+      if (entries.some((entry) => !left.has(entry)))
+        await localCopy.redrawOutbox(entries.map(({ write }) => write));
     }
     return heldIds.size === 0;
   }, connection);

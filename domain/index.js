@@ -1,4 +1,5 @@
 export * from './accounts/index.js';
+export * from './calendar/index.js';
 export * from './care/index.js';
 export * from './diary/index.js';
 export * from './family/index.js';

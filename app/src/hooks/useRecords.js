@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useAccount } from './useAccount.js';
 
@@ -18,6 +19,13 @@ export function useLocalQuery({ key, types, read, keepPrevious, ...options }) {
     ...options,
   });
 }
+
+/**
+ * For a screen that steps through many records. It keeps the last result while reading the next,
+ * and rests while it is hidden, so that it costs a tap on another tab nothing.
+ */
+export const useBrowsingQuery = (options) =>
+  useLocalQuery({ ...options, keepPrevious: true, enabled: useIsFocused() });
 
 /** `filter` is `{ type, familyId, parentId, kind, from, to, after, newestFirst, limit }`. */
 export const useRecords = (filter, options) =>

@@ -1,6 +1,7 @@
 // The screen map. A feature lists `inTabs` the screens that keep the tab bar, and under `full`
 // those that cover it: editors and whatever else needs the keyboard or the whole screen.
 import { PhotoViewerScreen } from '../components/index.js';
+import { CalendarScreen } from './calendar/CalendarScreen.js';
 import { LogScreen, careScreens } from './care/index.js';
 import { clinicScreens } from './clinics/index.js';
 import { DiaryScreen, DiaryTabBadge, diaryScreens } from './diary/index.js';
@@ -41,6 +42,7 @@ export const TABS = [
   { name: 'Home', icon: 'home', screen: HomeScreen },
   { name: 'Diary', icon: 'book-heart', screen: DiaryScreen, Badge: DiaryTabBadge },
   { name: 'Log', icon: 'chart-timeline-variant', screen: LogScreen },
+  { name: 'Calendar', icon: 'calendar-month', screen: CalendarScreen },
   { name: 'Health', icon: 'heart-pulse', screen: HealthScreen },
   { name: 'More', icon: 'dots-horizontal', screen: MoreScreen, needsNoChild: true },
 ];

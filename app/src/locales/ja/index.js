@@ -1,4 +1,5 @@
 import account from './account.js';
+import calendar from './calendar.js';
 import care from './care.js';
 import clinics from './clinics.js';
 import common from './common.js';
@@ -20,6 +21,7 @@ import welcome from './welcome.js';
 
 export const ja = [
   account,
+  calendar,
   care,
   clinics,
   common,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { field, lengthOf, toHalfWidth } from '../input/index.js';
-import { Refusal } from '../refusal.js';
+import { Refusal, invalid } from '../refusal.js';
+import { mailCodeInput } from './mailCode.js';
 
 export const LOCALES = ['ja', 'en'];
 export const NAME_LIMITS = { max: 50 };
@@ -29,5 +30,13 @@ export const signUpInput = field.object({
   locale: field.oneOf(LOCALES),
 });
 
+export const passwordInput = field.object({ password });
+export const passwordChangeInput = field.object({ password, newPassword });
+export const resetCodeInput = field.object({ email: emailAddress });
+export const passwordResetInput = mailCodeInput.extend({ email: emailAddress, newPassword });
+
 export const emailTaken = () => new Refusal(409, 'emailTaken', { email: 'emailTaken' });
 export const wrongCredentials = () => new Refusal(401, 'wrongCredentials');
+
+/** For someone who is signed in, and stays so: a fault of the field, never a 401. */
+export const wrongPassword = () => invalid({ password: 'wrongPassword' });

@@ -2,7 +2,7 @@ import { field, toHalfWidth } from '../input/index.js';
 import { invalid } from '../refusal.js';
 import { MINUTE_MS, toInstant } from '../time/index.js';
 
-export const MAIL_CODE = { digits: 6, minutes: 30 };
+export const MAIL_CODE = { digits: 6, minutes: 30, tries: 5 };
 
 /** `randomInt(n)` must be cryptographically strong. */
 export const newMailCode = (now, randomInt) => ({

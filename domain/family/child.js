@@ -15,19 +15,30 @@ export const childInput = field.object({
   sex: field.optional(field.oneOf(SEXES)),
 });
 
+export const birthInput = childInput.omit({ dueDate: true }).extend({ birthDate: field.date });
+
 export const childFaults = ({ status, birthDate, dueDate }, today) =>
   status === 'born'
     ? { birthDate: birthDate ? birthDate > today && 'inFuture' : 'required' }
     : { dueDate: !dueDate && 'required', birthDate: birthDate && 'notApplicable' };
 
 /** Whether the app suggests, prompts and reminds for this child. */
-export const takesPrompts = ({ status }) => status === 'born';
+export const takesPrompts = ({ status, archived }) => status === 'born' && !archived;
+
+const archiving = (method, archived) => ({
+  method,
+  path: 'archive',
+  input: field.object({}),
+  apply: (record) => ({ ...record, archived }),
+});
 
 export const child = defineRecord({
   type: 'child',
   collection: 'children',
   parent: 'family',
   input: childInput,
-  may: { create: owner, update: anyMember, delete: owner },
+  derived: { archived: false },
+  actions: { archive: archiving('post', true), unarchive: archiving('delete', false) },
+  may: { create: owner, update: anyMember, delete: owner, archive: owner, unarchive: owner },
   faults: (record, { now, family }) => childFaults(record, dateIn(now, family.timeZone)),
 });

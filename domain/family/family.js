@@ -10,12 +10,15 @@ export const RELATIONS = ['mother', 'father', 'grandmother', 'grandfather', 'oth
 
 export const relation = field.line(NAME_LIMITS.max);
 
-export const newFamilyInput = field.object({
+const details = field.object({
   name: field.line(NAME_LIMITS.max),
   timeZone: field.line(64).refine(isTimeZone, 'unknownTimeZone'),
-  relation,
-  child: childInput,
 });
+
+export const newFamilyInput = details.extend({ relation, child: childInput });
+
+/** What the owner may change. A field that is left out stays as it is. */
+export const familyInput = details.partial();
 
 export const family = defineServerRecord({
   type: 'family',

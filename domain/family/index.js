@@ -1,5 +1,14 @@
-export { CHILD_STATUSES, SEXES, childFaults, childInput, takesPrompts } from './child.js';
-export { RELATIONS, memberIdOf, newFamilyInput, roleIn } from './family.js';
-export * from './newMember.js';
+export {
+  CHILD_STATUSES,
+  SEXES,
+  birthInput,
+  childFaults,
+  childInput,
+  takesPrompts,
+} from './child.js';
+export { RELATIONS, familyInput, memberIdOf, newFamilyInput, roleIn } from './family.js';
 export * from './invite.js';
 export * from './inviteLink.js';
+export * from './membership.js';
+export * from './newMember.js';
+export * from './timeZones.js';

@@ -11,9 +11,27 @@ CREATE TABLE users (
 CREATE TABLE sign_ins (
   token_hash bytea PRIMARY KEY,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  expires_at timestamptz NOT NULL
+  expires_at timestamptz NOT NULL,
+  push_token text
 );
 CREATE INDEX ON sign_ins (user_id);
+CREATE INDEX ON sign_ins USING hash (push_token);
+
+CREATE TABLE mail_codes (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  purpose text NOT NULL CHECK (purpose IN ('confirmEmail', 'resetPassword')),
+  code_hash bytea NOT NULL,
+  expires_at timestamptz NOT NULL,
+  tries_left integer NOT NULL,
+  PRIMARY KEY (user_id, purpose)
+);
+
+-- The idempotency key of each message to support, and nothing of its text.
+CREATE TABLE support_mails (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  key uuid NOT NULL,
+  PRIMARY KEY (user_id, key)
+);
 
 -- The layout is rate-limiter-flexible's.
 CREATE TABLE throttles (

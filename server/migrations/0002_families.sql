@@ -46,6 +46,7 @@ CREATE TABLE children (
   birth_date date,
   due_date date,
   sex text CHECK (sex IN ('f', 'm')),
+  archived boolean NOT NULL,
   author_id uuid NOT NULL,
   created_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,

@@ -3,12 +3,6 @@ ALTER TABLE users
   ADD COLUMN email_confirmed boolean NOT NULL DEFAULT false,
   ADD COLUMN reminder_mail boolean;
 
-CREATE TABLE email_confirmations (
-  user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
-  code_hash bytea NOT NULL,
-  expires_at timestamptz NOT NULL
-);
-
 -- Who has been mailed about which appointment.
 CREATE TABLE reminder_mails (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -16,3 +10,9 @@ CREATE TABLE reminder_mails (
   planned_on date NOT NULL,
   PRIMARY KEY (child_id, planned_on, user_id)
 );
+
+-- By these, deleting an account finds the person's diary.
+ALTER TABLE media ADD COLUMN uploader_id uuid;
+CREATE INDEX ON media (uploader_id);
+CREATE INDEX ON entries (author_id);
+CREATE INDEX ON comments (author_id);

@@ -8,7 +8,7 @@ const FAILURES_PER_SUBJECT = 10;
 const FAILURES_PER_ADDRESS = 200;
 
 /** At most `points` uses for each key in `seconds`, counted in PostgreSQL for all processes. */
-export function createAllowance(db, { name, points, seconds }) {
+export function createAllowance(db, { name, points, seconds, code = 'tooManyTries' }) {
   const limiter = new RateLimiterPostgres({
     storeClient: db,
     storeType: 'pool',
@@ -24,11 +24,14 @@ export function createAllowance(db, { name, points, seconds }) {
       limiter.consume(stored(key), amount).catch((reason) => {
         if (!(reason instanceof RateLimiterRes)) throw reason;
         const retryAfterSeconds = Math.max(1, Math.ceil(reason.msBeforeNext / 1000));
-        throw Object.assign(new Refusal(429, 'tooManyTries'), { retryAfterSeconds });
+        throw Object.assign(new Refusal(429, code), { retryAfterSeconds });
       }),
     refund: (key, amount = 1) => limiter.reward(stored(key), amount),
   };
 }
+
+export const createDailyAllowance = (db, limits) =>
+  createAllowance(db, { seconds: 24 * 60 * 60, code: 'tooManyToday', ...limits });
 
 /** Limits guessing. A try is counted before it runs, so that parallel guesses gain nothing. */
 export function createGuessLimit(db, name) {

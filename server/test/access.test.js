@@ -2,11 +2,12 @@
 import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import { after, test } from 'node:test';
+import { memberPath } from '../../test/support/membership.js';
 import { apiClient, joinFamily, newFamily, newPerson } from '../../test/support/people.js';
 import { startTestServer } from '../../test/support/startTestServer.js';
 import { createApp } from '../src/createApp.js';
 
-const CALLERS = ['owner', 'author', 'member', 'outsider', 'nobody'];
+const CALLERS = ['owner', 'author', 'member', 'outsider', 'nobody', 'removed'];
 
 const table = {};
 for (const file of readdirSync(new URL('access', import.meta.url))) {
@@ -17,13 +18,23 @@ const server = await startTestServer();
 after(server.close);
 
 async function newScene() {
-  const [ours, theirs, author] = await Promise.all([
+  const [ours, theirs, author, removed] = await Promise.all([
     newFamily(server.url),
     newFamily(server.url),
     newPerson(server.url),
+    newPerson(server.url),
   ]);
   await joinFamily(author, { ...ours, relation: 'grandmother' });
-  return { ...ours, server, author, outsider: theirs.owner, nobody: apiClient(server.url) };
+  await joinFamily(removed, { ...ours, relation: 'other' });
+  await ours.owner.delete(memberPath(ours.family, removed));
+  return {
+    ...ours,
+    server,
+    author,
+    removed,
+    outsider: theirs.owner,
+    nobody: apiClient(server.url),
+  };
 }
 const sharedScene = await newScene();
 
@@ -47,6 +58,7 @@ for (const [route, { statuses, request, endsSomething }] of Object.entries(table
       );
       answered.push(reply.status);
     }
-    assert.deepEqual(answered, statuses);
+    // No row lists a removed member, who must always be answered as an outsider is.
+    assert.deepEqual(answered, [...statuses, statuses[CALLERS.indexOf('outsider')]]);
   });
 }

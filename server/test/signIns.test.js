@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { assertRefused } from '../../test/support/assertRefused.js';
+import { onAnotherPhone } from '../../test/support/membership.js';
 import {
   PASSWORD,
   apiClient,
@@ -93,4 +94,20 @@ test('the log holds no token, password, name or health text, even for a failed s
   ]) {
     assert.ok(!log.includes(secret), secret);
   }
+});
+
+test('a push token is kept for each phone, follows whoever holds it, and goes at sign-out', async () => {
+  const [aya, ken] = await Promise.all([newPerson(server.url), newPerson(server.url)]);
+  const tablet = await onAnotherPhone(server.url, aya);
+  const tokensOf = async ({ user }) => {
+    const query = 'SELECT push_token FROM sign_ins WHERE user_id = $1 ORDER BY push_token';
+    return (await server.db.all(query, [user.id])).flatMap((row) => row.push_token ?? []);
+  };
+  await aya.post('/me/push-token', { pushToken: 'phone' });
+  await tablet.post('/me/push-token', { pushToken: 'tablet' });
+  assert.deepEqual(await tokensOf(aya), ['phone', 'tablet']);
+
+  await ken.post('/me/push-token', { pushToken: 'tablet' });
+  await aya.post('/auth/logout');
+  assert.deepEqual([await tokensOf(aya), await tokensOf(ken)], [[], ['tablet']]);
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertRefused } from '../support/assertRefused.js';
+import { onAnotherPhone } from '../support/membership.js';
 import { PASSWORD, apiClient, newPerson } from '../support/people.js';
 import { forEachBackend } from './forEachBackend.js';
 
@@ -63,11 +64,21 @@ forEachBackend('accounts', (backend) => {
     await assertRefused(aya.call('patch', '/me', { locale: 'fr' }), 400, 'invalid');
   });
 
+  test('changing the password signs out the other phones, and not this one', async () => {
+    const aya = await newPerson(backend.url);
+    const other = await onAnotherPhone(backend.url, aya);
+    await aya.post('/me/password', { password: PASSWORD, newPassword: 'a newer password' });
+    await assertRefused(other.call('get', '/me'), 401, 'signedOut');
+    for (const phone of [aya, await onAnotherPhone(backend.url, aya, 'a newer password')]) {
+      assert.equal((await phone.get('/me')).user.id, aya.user.id);
+    }
+  });
+
   test('signing out ends that phone’s token and no other', async () => {
     const first = await newPerson(backend.url);
-    const { body } = await post('/auth/login', { email: first.user.email, password: PASSWORD });
+    const second = await onAnotherPhone(backend.url, first);
     await first.post('/auth/logout');
     await assertRefused(first.call('get', '/me'), 401, 'signedOut');
-    assert.equal((await apiClient(backend.url, body.token).get('/me')).user.id, first.user.id);
+    assert.equal((await second.get('/me')).user.id, first.user.id);
   });
 });

@@ -2,17 +2,29 @@ import { randomUUID } from 'node:crypto';
 import {
   emailTaken,
   parseInput,
-  profileInput,
+  passwordChangeInput,
+  pushTokenInput,
   roleIn,
   signInInput,
   signUpInput,
   signedOut,
+  supportInput,
   wrongCredentials,
+  wrongPassword,
 } from '@hibinoki/domain';
 
 export function userOf({ tokens }, { token }) {
   if (!tokens.has(token)) throw signedOut();
   return tokens.get(token);
+}
+
+export function checkPassword({ accounts }, user, password) {
+  if (accounts.get(user.email).password !== password) throw wrongPassword();
+}
+
+export function signOutEverywhere({ tokens }, user, keptToken) {
+  for (const [token, holder] of tokens)
+    if (holder === user && token !== keptToken) tokens.delete(token);
 }
 
 export const familiesOf = ({ records }, user) =>
@@ -34,6 +46,12 @@ export function accountCalls(state) {
     tokens.set(token, user);
     return { token, user };
   }
+
+  const accepting = (input) => (request) => {
+    userOf(state, request);
+    parseInput(input, request.body);
+    return { ok: true };
+  };
 
   return {
     'POST /auth/signup'({ body }) {
@@ -65,8 +83,16 @@ export function accountCalls(state) {
       return { user, families: familiesOf(state, user) };
     },
 
-    'PATCH /me': (request) => ({
-      user: Object.assign(userOf(state, request), parseInput(profileInput, request.body)),
-    }),
+    'POST /me/password'(request) {
+      const user = userOf(state, request);
+      const { password, newPassword } = parseInput(passwordChangeInput, request.body);
+      checkPassword(state, user, password);
+      accounts.set(user.email, { user, password: newPassword });
+      signOutEverywhere(state, user, request.token);
+      return { ok: true };
+    },
+
+    'POST /me/push-token': accepting(pushTokenInput),
+    'POST /support': accepting(supportInput),
   };
 }

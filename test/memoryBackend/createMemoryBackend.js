@@ -3,6 +3,7 @@ import { createClock } from '../support/createClock.js';
 import { accountCalls } from './accountCalls.js';
 import { createRecordStore } from './createRecordStore.js';
 import { familyCalls } from './familyCalls.js';
+import { membershipCalls } from './membershipCalls.js';
 import { recordCalls } from './recordCalls.js';
 import { shareCalls } from './shareCalls.js';
 
@@ -22,6 +23,7 @@ export function createMemoryBackend() {
   const calls = Object.entries({
     ...accountCalls(state),
     ...familyCalls(state),
+    ...membershipCalls(state),
     ...recordCalls(state),
     ...shareCalls(state),
   });

@@ -47,18 +47,33 @@ export function createRecordStore() {
     return read.find('family', familyId).record;
   }
 
+  const save = (type, record) =>
+    file(record.familyId ?? record.id, savedChange(type, { ...record, version: nextVersion() }));
+  const remove = (type, id) =>
+    file(fileOf(type, id).familyId, deletedChange(type, id, nextVersion()));
+
+  const ledgerOf = (family, caller) => ({
+    family,
+    read,
+    save,
+    remove,
+    async apply(write) {
+      const changes = await applyWrite(write, { ...caller, family, nextVersion, read });
+      return changes.map((change) => file(family.id, change));
+    },
+  });
+
   return {
     ...read,
+    all,
     familyOf,
-    save: (type, record) =>
-      file(record.familyId ?? record.id, savedChange(type, { ...record, version: nextVersion() }))
-        .record,
-    remove: (type, id) => file(fileOf(type, id).familyId, deletedChange(type, id, nextVersion())),
+    ledgerOf,
+    remove,
+    save: (type, record) => save(type, record).record,
+    apply: (write, caller) => ledgerOf(familyOf(write.anchor, caller.userId), caller).apply(write),
 
-    async apply(write, { userId, now }) {
-      const family = familyOf(write.anchor, userId);
-      const changes = await applyWrite(write, { userId, family, now, nextVersion, read });
-      return changes.map((change) => file(family.id, change));
+    eraseFamily(id) {
+      for (const [key, { familyId }] of filed) if (familyId === id) filed.delete(key);
     },
 
     changesSince: (child, since) => ({

@@ -3,30 +3,33 @@ import {
   addressWrite,
   childFaults,
   dateIn,
-  forbidden,
   joinInput,
   newFamilyInput,
   newInvite,
   newMember,
   parseInput,
   refuseFaults,
+  requireOwner,
   unknownInvite,
   withInviteLink,
 } from '@hibinoki/domain';
 import { familiesOf, userOf } from './accountCalls.js';
 
+export const replaceInvite = ({ invites, now }, { id }) =>
+  invites.set(id, withInviteLink(newInvite(now(), randomInt), 'https://hibinoki.test')).get(id);
+
+export const joinedFamily = (state, request) =>
+  state.records.familyOf({ type: 'family', id: request.params.id }, userOf(state, request).id);
+
+export function ownedFamily(state, request) {
+  const family = joinedFamily(state, request);
+  requireOwner(family, userOf(state, request).id);
+  return family;
+}
+
 export function familyCalls(state) {
   const { records, invites, receipts, now } = state;
-  const replaceInvite = ({ id }) =>
-    invites.set(id, withInviteLink(newInvite(now(), randomInt), 'https://hibinoki.test')).get(id);
   const addMember = (details) => records.save('member', newMember({ ...details, now: now() }));
-
-  function ownedFamily(request) {
-    const user = userOf(state, request);
-    const family = records.familyOf({ type: 'family', id: request.params.id }, user.id);
-    if (family.ownerId !== user.id) throw forbidden();
-    return family;
-  }
 
   async function createFamily(user, { relation, child, ...details }) {
     refuseFaults(childFaults(child, dateIn(now(), details.timeZone)), 'child.');
@@ -37,7 +40,7 @@ export function familyCalls(state) {
       createdAt: now(),
     });
     addMember({ family, user, relation });
-    replaceInvite(family);
+    replaceInvite(state, family);
     const fields = { ...child, familyId: family.id };
     const write = addressWrite({ type: 'child', op: 'create', id: randomUUID(), fields });
     const [{ record }] = await records.apply(write, { userId: user.id, now: now() });
@@ -65,7 +68,7 @@ export function familyCalls(state) {
       return { family: joined() };
     },
 
-    'GET /families/:id/invite': (request) => invites.get(ownedFamily(request).id),
-    'POST /families/:id/invite': (request) => replaceInvite(ownedFamily(request)),
+    'GET /families/:id/invite': (request) => invites.get(ownedFamily(state, request).id),
+    'POST /families/:id/invite': (request) => replaceInvite(state, ownedFamily(state, request)),
   };
 }

@@ -23,6 +23,14 @@ export async function startSignIn(db, userId, now) {
 export const endSignIn = (db, tokenHash) =>
   db.all('DELETE FROM sign_ins WHERE token_hash = $1', [tokenHash]);
 
+/** Takes the token from any earlier sign-in of that phone, which may have signed out offline. */
+export const keepPushToken = (db, tokenHash, pushToken) =>
+  db.all(
+    `UPDATE sign_ins SET push_token = CASE WHEN token_hash = $1 THEN $2 END
+     WHERE token_hash = $1 OR push_token = $2`,
+    [tokenHash, pushToken],
+  );
+
 export function tokenHashOf(request) {
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
   if (!token) throw signedOut();

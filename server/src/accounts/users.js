@@ -1,12 +1,26 @@
 import { randomUUID } from 'node:crypto';
-import { emailTaken, wrongCredentials } from '@hibinoki/domain';
+import { emailTaken, signedOut, wrongCredentials } from '@hibinoki/domain';
 import { hash, verify } from '@node-rs/argon2';
 
-export const USER = `
+const USER = `
   id, email, display_name AS "displayName", locale, created_at AS "createdAt",
   email_confirmed AS "emailConfirmed", reminder_mail AS "reminderMail"`;
 
-export const findUser = (db, id) => db.one(`SELECT ${USER} FROM users WHERE id = $1`, [id]);
+/** An account can be deleted while one of its calls is under way. */
+async function oneUser(db, statement, values) {
+  const user = await db.one(statement, values);
+  if (!user) throw signedOut();
+  return user;
+}
+
+export const findUser = (db, id) => oneUser(db, `SELECT ${USER} FROM users WHERE id = $1`, [id]);
+
+/** Holds off a change of name and a deletion. Take it before any family's lock. */
+export const lockUser = (tx, id) =>
+  oneUser(tx, `SELECT ${USER} FROM users WHERE id = $1 FOR NO KEY UPDATE`, [id]);
+
+export const findUserByEmail = (db, email) =>
+  db.one(`SELECT ${USER} FROM users WHERE email = $1`, [email]);
 
 export async function createUser(db, { email, password, displayName, locale }, now) {
   const user = await db.one(
@@ -18,16 +32,22 @@ export async function createUser(db, { email, password, displayName, locale }, n
   return user;
 }
 
-export const updateProfile = (db, id, { locale, reminderMail }) =>
-  db.one(
-    `UPDATE users SET locale = coalesce($2, locale), reminder_mail = coalesce($3, reminder_mail)
+export const updateProfile = (db, id, { displayName, locale, reminderMail }) =>
+  oneUser(
+    db,
+    `UPDATE users SET display_name = coalesce($2, display_name), locale = coalesce($3, locale),
+       reminder_mail = coalesce($4, reminder_mail)
      WHERE id = $1 RETURNING ${USER}`,
-    [id, locale, reminderMail],
+    [id, displayName, locale, reminderMail],
   );
 
-export async function checkCredentials(db, { email, password }) {
-  const found = await db.one(
-    `SELECT ${USER}, password_hash AS "passwordHash" FROM users WHERE email = $1`,
+export const confirmEmail = (db, id) =>
+  oneUser(db, `UPDATE users SET email_confirmed = true WHERE id = $1 RETURNING ${USER}`, [id]);
+
+/** Its lock makes a change of password wait for this sign-in, so as to end it with the others. */
+export async function checkCredentials(tx, { email, password }) {
+  const found = await tx.one(
+    `SELECT ${USER}, password_hash AS "passwordHash" FROM users WHERE email = $1 FOR SHARE`,
     [email],
   );
   if (!found) {

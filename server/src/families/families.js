@@ -6,9 +6,10 @@ import {
   memberIdOf,
   newMember,
   refuseFaults,
+  renameMember,
   roleIn,
 } from '@hibinoki/domain';
-import { findUser } from '../accounts/users.js';
+import { lockUser } from '../accounts/users.js';
 import { enterFamily, lockFamily, startFamily } from '../records/ledger.js';
 import { claimReceipt } from '../records/receipts.js';
 import { selectRecords } from '../records/tables.js';
@@ -42,8 +43,8 @@ export async function createFamily(tx, { userId, key, now }, { relation, child, 
     return { family: made, child: (await read.find('child', earlier.id)).record };
   }
 
+  const user = await lockUser(tx, userId);
   const ledger = await startFamily(tx, { userId, now }, family);
-  const user = await findUser(tx, userId);
   await ledger.save('member', newMember({ family, user, relation, now }));
   await replaceInvite(tx, family.id, now);
   const fields = { ...child, familyId: family.id };
@@ -53,14 +54,22 @@ export async function createFamily(tx, { userId, key, now }, { relation, child, 
 
 /** Joining twice changes nothing, so a lost reply can be asked for again. */
 export async function joinFamily(tx, { userId, now }, { code, relation }) {
+  const user = await lockUser(tx, userId);
   const ledger = await lockFamily(tx, { userId, now }, await invitedFamilyId(tx, code, now));
   // The code may have been ended while we waited for the lock.
   await invitedFamilyId(tx, code, now);
   const { family } = ledger;
   const joined = await ledger.read.find('member', memberIdOf(family.id, userId));
-  if (!joined?.record) {
-    const user = await findUser(tx, userId);
-    await ledger.save('member', newMember({ family, user, relation, now }));
-  }
+  if (!joined?.record) await ledger.save('member', newMember({ family, user, relation, now }));
   return { family: (await familiesOf(tx, userId)).find(({ id }) => id === family.id) };
 }
+
+export async function renameInFamilies(tx, user, now) {
+  const theirs = 'user_id = $1 ORDER BY family_id';
+  for (const { familyId } of await selectRecords(tx, 'member', theirs, [user.id])) {
+    await renameMember(await lockFamily(tx, { now }, familyId), user);
+  }
+}
+
+/** Every table that holds anything of a family cascades from this row. */
+export const deleteFamilyRows = (tx, id) => tx.all('DELETE FROM families WHERE id = $1', [id]);

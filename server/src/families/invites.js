@@ -14,6 +14,12 @@ export async function replaceInvite(db, familyId, now) {
   return invite;
 }
 
+/** The ledger that the rules of membership work on. A code ends by giving way to a new one. */
+export const withInvite = (tx, ledger, now) => ({
+  ...ledger,
+  endInvite: () => replaceInvite(tx, ledger.family.id, now),
+});
+
 export async function invitedFamilyId(db, code, now) {
   const invite = await db.one(
     'SELECT family_id AS "familyId" FROM invites WHERE code = $1 AND expires_at > $2',

@@ -10,7 +10,7 @@ import {
   photoSizeInput,
 } from '@hibinoki/domain';
 import { enterFamily } from '../records/ledger.js';
-import { findChange } from '../records/tables.js';
+import { findChange, selectRecords } from '../records/tables.js';
 import { renderPhoto } from './renderPhoto.js';
 
 /** Keeps the file at `path` and gives its change. A key's first upload is the one that stands. */
@@ -21,7 +21,7 @@ export async function addPhoto({ db, photoFiles }, caller, { key, ...use }, path
       const earlier = await ledger.read.find('media', key);
       if (earlier?.deleted) throw gone();
       if (earlier && !isPhotoFor(earlier.record, use)) throw idTaken();
-      return earlier ?? work?.(ledger);
+      return earlier ?? work?.(ledger, tx);
     });
 
   // Asked before decoding too, so that a stranger or a repeat costs none of that work.
@@ -30,17 +30,26 @@ export async function addPhoto({ db, photoFiles }, caller, { key, ...use }, path
 
   const { jpegs, ...size } = await renderPhoto(path);
   return photoFiles.stage(jpegs, (keepAs) =>
-    unlessKept(async (ledger) => {
+    unlessKept(async (ledger, tx) => {
       const change = await ledger.save('media', {
         id: key,
         ...use,
         ...size,
         createdAt: caller.now,
       });
+      await tx.all('UPDATE media SET uploader_id = $2 WHERE id = $1', [key, caller.userId]);
       await keepAs(change.record);
       return change;
     }),
   );
+}
+
+/** Removes them whatever still names them, and gives their keys, whose files are left to erase. */
+export async function removeDiaryPhotosBy(tx, ledger, userId) {
+  const theirs = "family_id = $1 AND uploader_id = $2 AND purpose = 'diary'";
+  const photos = await selectRecords(tx, 'media', theirs, [ledger.family.id, userId]);
+  for (const { id } of photos) await ledger.remove('media', id);
+  return photos.map(({ id }) => id);
 }
 
 export async function photoForMember(db, userId, key) {

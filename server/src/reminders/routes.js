@@ -1,25 +1,26 @@
 import { mailCodeInput, parseInput } from '@hibinoki/domain';
-import { confirmEmail, mailConfirmationCode } from '../accounts/emailConfirmation.js';
+import { mailCode, spendCode } from '../accounts/mailCodes.js';
 import { requireSignIn } from '../accounts/signIns.js';
-import { findUser } from '../accounts/users.js';
+import { confirmEmail, findUser } from '../accounts/users.js';
 import { createAllowance, createGuessLimit } from '../throttle.js';
 
 /** Confirming an address, which the reminder mail waits for and nothing else does. */
 export function reminderRoutes(app, context) {
-  const { db, now } = context;
+  const { db } = context;
   const signedIn = requireSignIn(context);
   const limitGuesses = createGuessLimit(db, 'confirm-email');
   const codeMails = createAllowance(db, { name: 'code-mails', points: 3, seconds: 15 * 60 });
 
   app.post('/me/email/code', signedIn, async ({ userId }, response) => {
     await codeMails.spend(userId);
-    await mailConfirmationCode(context, await findUser(db, userId));
+    await mailCode(context, await findUser(db, userId), 'confirmEmail');
     response.json({ ok: true });
   });
 
   app.post('/me/email/confirm', signedIn, async ({ userId, body, ip }, response) => {
     const { code } = parseInput(mailCodeInput, body);
-    const confirm = () => confirmEmail(db, { userId, code }, now());
-    response.json({ user: await limitGuesses({ subject: userId, ip }, confirm) });
+    const spend = () => spendCode(context, { userId, code }, 'confirmEmail');
+    await limitGuesses({ subject: userId, ip }, spend);
+    response.json({ user: await confirmEmail(db, userId) });
   });
 }

@@ -1,13 +1,13 @@
 import { SHARE_LIMITS } from '@hibinoki/domain';
 import { findUser } from '../accounts/users.js';
 import { WORDS } from '../pages/words.js';
-import { createAllowance } from '../throttle.js';
+import { createDailyAllowance } from '../throttle.js';
 import { withoutContent } from '../withoutContent.js';
 import { readSharedEntry } from './readSharedEntry.js';
 import { beginShare, finishShare, shareReply } from './shares.js';
 import { wordSharedEntry } from './wordSharedEntry.js';
 
-const DAILY_CAP = { name: 'share', points: SHARE_LIMITS.mailsPerDay, seconds: 24 * 60 * 60 };
+const DAILY_CAP = { name: 'share', points: SHARE_LIMITS.mailsPerDay, code: 'tooManyShares' };
 
 /** It quotes nothing of the entry, because a mail cannot be revoked. */
 function mailFor({ locale, invitation, url, validity }) {
@@ -23,7 +23,7 @@ function mailFor({ locale, invitation, url, validity }) {
 
 /** `share(caller, { entryId, recipients, locale })` mails a link once for each idempotency key. */
 export function createSharer({ db, mailer, log, settings }) {
-  const allowance = createAllowance(db, DAILY_CAP);
+  const allowance = createDailyAllowance(db, DAILY_CAP);
 
   /** Runs outside any transaction, so that a slow mail server holds up nobody's writes. */
   async function mailLink(caller, token, recipients) {
@@ -52,7 +52,7 @@ export function createSharer({ db, mailer, log, settings }) {
       const { id, token } = await db.transaction(async (tx) => {
         const begun = await beginShare(tx, caller, { entryId, recipients, locale });
         // A repeat sends nothing, so it is answered even past the cap.
-        if (begun.token && overCap) throw Object.assign(overCap, { code: 'tooManyShares' });
+        if (begun.token && overCap) throw overCap;
         return begun;
       });
       if (token) sentCount = await mailLink(caller, token, recipients);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { forbidden, gone, mayRevoke, newShare } from '@hibinoki/domain';
 import { enterFamily, lockFamily } from '../records/ledger.js';
 import { claimReceipt, keyReused } from '../records/receipts.js';
-import { findChange, selectRecords } from '../records/tables.js';
+import { findChange } from '../records/tables.js';
 import { hashOf, newToken } from '../secrets.js';
 
 /** Stores a share and gives its `id` and `token`. A repeated key gives the first `id` alone. */
@@ -59,12 +59,4 @@ export async function revokeShare(tx, caller, id) {
   const { record: entry } = await ledger.read.find('entry', stored.record.entryId);
   if (!mayRevoke({ ...caller, family: ledger.family }, stored.record, entry)) throw forbidden();
   return ledger.remove('share', id);
-}
-
-/** Ends every link that one person has sent from the ledger's family. */
-export async function endSharesBy(tx, ledger, userId) {
-  const theirs = 'family_id = $1 AND author_id = $2';
-  for (const { id } of await selectRecords(tx, 'share', theirs, [ledger.family.id, userId])) {
-    await ledger.remove('share', id);
-  }
 }

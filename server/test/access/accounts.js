@@ -1,5 +1,6 @@
-import { requestCode } from '../../../test/support/mailCodes.js';
-import { PASSWORD, newEmail } from '../../../test/support/people.js';
+import { requestCode, requestResetCode } from '../../../test/support/mailCodes.js';
+import { deletionOf } from '../../../test/support/membership.js';
+import { PASSWORD, newEmail, newPerson } from '../../../test/support/people.js';
 import { ANYONE, SIGNED_IN } from '../accessRows.js';
 
 export default {
@@ -20,6 +21,35 @@ export default {
     endsSomething: true,
     request: () => ['/auth/logout'],
   },
+  'POST /auth/password/code': {
+    statuses: ANYONE,
+    request: () => ['/auth/password/code', { email: newEmail() }],
+  },
+  'POST /auth/password/reset': {
+    statuses: ANYONE,
+    async request({ server }) {
+      const person = await newPerson(server.url);
+      const code = await requestResetCode(server, person);
+      return ['/auth/password/reset', { ...person.user, code, newPassword: PASSWORD }];
+    },
+  },
+  'POST /me/password': {
+    statuses: SIGNED_IN,
+    request: () => ['/me/password', { password: PASSWORD, newPassword: PASSWORD }],
+  },
+  'POST /me/push-token': {
+    statuses: SIGNED_IN,
+    request: () => ['/me/push-token', { pushToken: 'a phone' }],
+  },
+  'POST /me/deletion': {
+    statuses: SIGNED_IN,
+    endsSomething: true,
+    async request(_scene, caller) {
+      const { families = [] } = (await caller.call('get', '/me')).body;
+      return ['/me/deletion', deletionOf(families)];
+    },
+  },
+  'POST /support': { statuses: SIGNED_IN, request: () => ['/support', { message: 'Hello' }] },
   'GET /me': { statuses: SIGNED_IN, request: () => ['/me'] },
   'PATCH /me': { statuses: SIGNED_IN, request: () => ['/me', { reminderMail: true }] },
   'POST /me/email/code': { statuses: SIGNED_IN, request: () => ['/me/email/code'] },

@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from './src/components/ThemeProvider.js';
 import { ServicesContext } from './src/hooks/useServices.js';
+import { ErrorBoundary } from './src/navigation/ErrorBoundary.js';
 import { RootNavigator } from './src/navigation/RootNavigator.js';
 
 export const App = ({ services }) => (
@@ -15,7 +16,9 @@ export const App = ({ services }) => (
           <SafeAreaProvider>
             <KeyboardProvider>
               <ThemeProvider>
-                <RootNavigator />
+                <ErrorBoundary onError={services.crashes.report}>
+                  <RootNavigator />
+                </ErrorBoundary>
               </ThemeProvider>
             </KeyboardProvider>
           </SafeAreaProvider>

@@ -1,3 +1,4 @@
+import manifest from '@hibinoki/app/app.json';
 import { databases } from './databases.js';
 import { datePicker } from './datePicker.js';
 import { dialer } from './dialer.js';
@@ -10,6 +11,7 @@ import { tabStorage } from './tabStorage.js';
 export const device = {
   // The journeys point one exported build at a server of their own.
   apiUrl: sessionStorage.apiUrl ?? process.env.EXPO_PUBLIC_API_URL,
+  appVersion: manifest.expo.version,
   language: navigator.language.slice(0, 2),
   newId: () => crypto.randomUUID(),
   storage: tabStorage('storage'),
@@ -21,4 +23,9 @@ export const device = {
   datePicker,
   dialer,
   notifications,
+  setAppearance(choice) {
+    document.documentElement.style.colorScheme = choice === 'system' ? 'light dark' : choice;
+  },
+  // The browser's console shows uncaught errors by itself.
+  crashReporter: { record: console.error, identify: () => {}, filterUncaught: () => {} },
 };

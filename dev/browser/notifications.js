@@ -1,5 +1,6 @@
 import { notificationCentre } from './notificationCentre.js';
 import { addNotificationShade } from './notificationShade.js';
+import { phoneId } from './tabStorage.js';
 
 const draw = addNotificationShade({ onTap: (notice) => centre.tap(notice) });
 
@@ -15,11 +16,9 @@ const centre = notificationCentre({
 draw(centre.state);
 setInterval(centre.deliverDue, 1000);
 
-export const notifications = {
-  ...centre,
-  // On a phone, the app comes back to the front after Settings.
-};
+export const notifications = { ...centre, pushToken: async () => `tab-${phoneId}` };
 
 /** Stands in for the Settings app, where notifications can be allowed after all. */
 export const openSettings = () =>
+  // On a phone, the app comes back to the front after Settings.
   centre.openSettings().then(() => document.dispatchEvent(new Event('visibilitychange')));

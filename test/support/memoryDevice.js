@@ -27,11 +27,14 @@ function memoryDatabases(Database) {
 
 /** A phone in memory, for Node and Jest. `Database` is sql.js's. */
 export const memoryDevice = ({ Database, ...device }) => ({
+  appVersion: '1.2.3',
   language: 'en',
   storage: memoryStorage(),
   secrets: memoryStorage(),
   databases: memoryDatabases(Database),
   files: memoryFiles(),
   notifications: memoryNotifications(),
+  setAppearance: () => {},
+  crashReporter: { record: () => {}, identify: () => {}, filterUncaught: () => {} },
   ...device,
 });

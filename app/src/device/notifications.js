@@ -28,6 +28,7 @@ export const notifications = {
   /** `{ granted, canAskAgain }`. Its `status` is no use: Android says "denied" before asking. */
   permission: () => Notifications.getPermissionsAsync(),
   askPermission: () => Notifications.requestPermissionsAsync(),
+  pushToken: async () => (await Notifications.getDevicePushTokenAsync()).data,
 
   nameChannel: (name) =>
     Notifications.setNotificationChannelAsync(channelId, {

@@ -9,6 +9,9 @@ export function useAuth() {
     restore: auth.restore,
     signUp: enterBy('/auth/signup'),
     signIn: enterBy('/auth/login'),
+    sendResetCode: (email) => publicApi('post', '/auth/password/code', { body: { email } }),
+    resetPassword: enterBy('/auth/password/reset'),
     signOut: auth.signOut,
+    deleteAccount: auth.deleteAccount,
   };
 }

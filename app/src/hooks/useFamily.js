@@ -3,7 +3,7 @@ import { createContext, use, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from './useAccount.js';
 import { useLocalQuery } from './useRecords.js';
-import { usePreference } from './useServices.js';
+import { usePreference, useServices } from './useServices.js';
 
 export const FamilyContext = createContext(null);
 
@@ -26,9 +26,24 @@ async function readFamilies(records) {
   }));
 }
 
+/** What was chosen last, or the nearest thing to it that is still here. */
+function chosenIn(families, { familyId, childId }) {
+  const isChosen = ({ id }) => id === childId;
+  const family =
+    families.find(({ children }) => children.some(isChosen)) ??
+    families.find(({ id }) => id === familyId) ??
+    families.find(({ children }) => children.length > 0) ??
+    families[0];
+  const children = family?.children ?? [];
+  const child =
+    children.find(isChosen) ?? children.find(({ archived }) => !archived) ?? children[0];
+  return { family, child };
+}
+
 /** The value for FamilyContext, with the query behind it. `family` or `child` may be missing. */
 export function useOpenFamily() {
   const { userId } = useAccount();
+  const [familyId] = usePreference('familyId');
   const [childId] = usePreference('childId');
   const query = useLocalQuery({
     key: ['families'],
@@ -38,15 +53,19 @@ export function useOpenFamily() {
 
   const open = useMemo(() => {
     const families = query.data ?? [];
-    const children = families.flatMap((family) => family.children);
-    const child = children.find(({ id }) => id === childId) ?? children[0];
-    const family = families.find(({ id }) => id === child?.familyId) ?? families[0];
+    const { family, child } = chosenIn(families, { familyId, childId });
     const isOwner = family?.ownerId === userId;
     const timeZone = family?.timeZone ?? phoneTimeZone();
     return { userId, families, family, child, timeZone, isOwner };
-  }, [query.data, childId, userId]);
+  }, [query.data, familyId, childId, userId]);
 
   return { query, open };
+}
+
+/** `switchTo(family, child?)` opens that family on every screen. */
+export function useSwitchTo() {
+  const { preferences } = useServices();
+  return (family, child) => preferences.set({ familyId: family.id, childId: child?.id });
 }
 
 /** `nameOf(userId)`: a member's name, or "former member". */

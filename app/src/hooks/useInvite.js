@@ -1,10 +1,15 @@
+import { useEffect } from 'react';
 import { useAccount } from './useAccount.js';
 import { useFamily } from './useFamily.js';
 import { useServerQuery } from './useServerQuery.js';
 
 export function useInvite() {
   const { api } = useAccount();
-  const path = `/families/${useFamily().family.id}/invite`;
+  const { id, members } = useFamily().family;
+  const path = `/families/${id}/invite`;
   const query = useServerQuery(path);
-  return { query, renew: () => api('post', path).then(() => query.refetch()) };
+  const { refetch } = query;
+  // The code ends when a member leaves.
+  useEffect(() => void refetch(), [refetch, members.length]);
+  return { query, renew: () => api('post', path).then(() => refetch()) };
 }

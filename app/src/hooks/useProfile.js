@@ -7,12 +7,15 @@ import { usePreference, useServices } from './useServices.js';
 /** The signed-in person's own account. Each change needs a connection. */
 export function useProfile() {
   const { auth } = useServices();
-  const { api } = useAccount();
+  const { api, pullFamilies } = useAccount();
   const changeBy = (method, path) => async (body) =>
     auth.keepUser((await api(method, path, { body })).user);
+  const update = changeBy('patch', '/me');
   return {
     user: useAuth().user,
-    update: changeBy('patch', '/me'),
+    update,
+    rename: (body) => update(body).then(pullFamilies),
+    changePassword: (body) => api('post', '/me/password', { body }),
     sendCode: () => api('post', '/me/email/code'),
     confirmEmail: changeBy('post', '/me/email/confirm'),
   };

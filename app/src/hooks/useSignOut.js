@@ -3,13 +3,17 @@ import { useAttempt } from './useAttempt.js';
 import { useAuth } from './useAuth.js';
 import { useOutbox } from './useOutbox.js';
 
+export function useUnsentCount() {
+  const { waiting, refused } = useOutbox();
+  return waiting.length + refused.length;
+}
+
 /** Asks first, and says how many writes would be lost. */
 export function useSignOut() {
   const { t } = useTranslation();
   const { signOut } = useAuth();
-  const { waiting, refused } = useOutbox();
   const attempt = useAttempt();
-  const count = waiting.length + refused.length;
+  const count = useUnsentCount();
 
   return () =>
     attempt(signOut, {

@@ -1,6 +1,7 @@
 import { useFamily } from '../hooks/useFamily.js';
 import { usePendingInvite } from '../hooks/usePendingInvite.js';
 import { usePolling } from '../hooks/usePolling.js';
+import { usePushToken } from '../hooks/usePushToken.js';
 import { useWakeSignals } from '../hooks/useWakeSignals.js';
 import { ReminderEffects } from '../screens/reminders/index.js';
 
@@ -9,5 +10,6 @@ export const SignedInEffects = () => {
   usePolling(useFamily());
   useWakeSignals();
   usePendingInvite();
+  usePushToken();
   return <ReminderEffects />;
 };

@@ -1,4 +1,5 @@
 import { ScreenFrame } from '../components/index.js';
+import { useDepartureNotice } from '../hooks/useDepartureNotice.js';
 import { FamilyContext, useOpenFamily } from '../hooks/useFamily.js';
 import { FirstFamilyScreen } from '../screens/family/index.js';
 import { fullScreens } from '../screens/index.js';
@@ -13,6 +14,7 @@ const ONBOARDING = { FirstFamily: FirstFamilyScreen, ...fullScreens };
 
 export const SignedInNavigator = () => {
   const { query, open } = useOpenFamily();
+  useDepartureNotice(open.families);
   if (query.data === undefined) {
     return query.isError ? <UnreadableScreen onRetry={query.refetch} /> : <ScreenFrame />;
   }

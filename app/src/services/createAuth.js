@@ -7,7 +7,7 @@ const CREDENTIALS = 'credentials';
 
 /** Who is signed in. `status` is 'starting', 'unreadable', 'signedOut' or 'signedIn'. */
 export function createAuth(shared) {
-  const { device, preferences, queryClient } = shared;
+  const { device, preferences, queryClient, crashes } = shared;
   const nobody = { account: null, user: null, wasExpired: false };
   const store = createStore(() => ({ ...nobody, status: 'starting' }));
   // One account has closed completely before the next one opens.
@@ -16,14 +16,13 @@ export function createAuth(shared) {
   const saveCredentials = (credentials) =>
     device.secrets.setItem(CREDENTIALS, JSON.stringify(credentials));
 
-  const close = (account, { wasExpired }) =>
-    inTurn(async () => {
-      if (store.getState().account !== account) return;
-      await device.secrets.removeItem(CREDENTIALS);
-      store.setState({ ...nobody, status: 'signedOut', wasExpired });
-      await account.close({ keepUnsent: wasExpired });
-      queryClient.clear();
-    });
+  async function close(account, { wasExpired }) {
+    if (store.getState().account !== account) return;
+    await device.secrets.removeItem(CREDENTIALS);
+    store.setState({ ...nobody, status: 'signedOut', wasExpired });
+    await account.close({ keepUnsent: wasExpired });
+    queryClient.clear();
+  }
 
   const restore = () =>
     inTurn(async () => {
@@ -32,8 +31,9 @@ export function createAuth(shared) {
         await preferences.load();
         const credentials = JSON.parse(await device.secrets.getItem(CREDENTIALS));
         if (!credentials) return store.setState({ status: 'signedOut' });
-        const onExpired = () => close(account, { wasExpired: true });
-        const account = await openAccount({ ...shared, ...credentials, onExpired });
+        const onExpired = () => inTurn(() => close(account, { wasExpired: true }));
+        const opened = await openAccount({ ...shared, ...credentials, onExpired });
+        const account = { ...opened, write: crashes.watching(opened.write) };
         store.setState({ status: 'signedIn', account, user: credentials.user });
         account.start();
       } catch {
@@ -62,9 +62,17 @@ export function createAuth(shared) {
 
     async signOut() {
       const { account } = store.getState();
-      await close(account, { wasExpired: false });
+      await inTurn(() => close(account, { wasExpired: false }));
       // Without a connection the token stays valid until it expires, but no copy of it is left.
       account.api('post', '/auth/logout').catch(() => {});
     },
+
+    // In one turn, or a poll's 401 could come first and keep the drafts for another sign-in.
+    deleteAccount: (body) =>
+      inTurn(async () => {
+        const { account } = store.getState();
+        await account.api('post', '/me/deletion', { body });
+        await close(account, { wasExpired: false });
+      }),
   };
 }

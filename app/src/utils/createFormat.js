@@ -42,7 +42,8 @@ export function createFormat({ t, language, timeZone }) {
     joined(durationParts(minutes).map(({ value, unit }) => value + unit));
 
   /** A child's age on a date, the weeks of pregnancy before the birth, or null. */
-  function age({ birthDate, dueDate }, day) {
+  function age({ birthDate, dueDate, archived }, day) {
+    if (archived) return null;
     const lived = birthDate && ageOn(birthDate, day);
     if (!lived) {
       const pregnancy = dueDate && pregnancyOn(dueDate, day);

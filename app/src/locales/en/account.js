@@ -1,1 +1,37 @@
-export default {};
+export default {
+  account: {
+    profile: 'Your profile',
+    emailIsPrivate: 'You sign in with this address. Your family does not see it.',
+    changePassword: 'Change password',
+    currentPassword: 'Current password',
+    newPassword: 'New password',
+    othersSignOut: 'This phone stays signed in. Your other phones will ask for the new password.',
+    passwordChanged: 'Your password has been changed.',
+    passwordToConfirm: 'To be sure that it is you.',
+    reset: {
+      forgot: 'I forgot my password',
+      title: 'Reset your password',
+      how: 'Enter the address that you signed up with, and we will send it a {{digits}}-digit code.',
+      sent: 'If this address has an account, a code is on its way. It works for {{minutes}} minutes. Look in your spam folder too.',
+      action: 'Save and sign in',
+    },
+    deletion: {
+      title: 'Delete account',
+      what: 'Your name, address and password are erased, you leave every family, and the links that you shared stop working.',
+      successor: 'You own this family. What should become of it?',
+      handTo: 'Hand it to {{name}}',
+      diary: 'Your diary entries, photos and comments',
+      diaryHint:
+        'An erased entry takes its comments with it. Care and health records stay with the family. What stays reads “Former member”.',
+      keepDiary: 'Leave them',
+      eraseDiary: 'Erase them too',
+      unsent_one: '{{count}} change has not been sent, and will be lost.',
+      unsent_other: '{{count}} changes have not been sent, and will be lost.',
+      question: 'Delete your account?',
+      final: 'It happens at once, and cannot be undone.',
+      done: 'Your account has been deleted. Thank you for using Hibinoki.',
+    },
+  },
+  errors: { tooManyToday: 'That is too many for one day. Please try again tomorrow.' },
+  faults: { wrongPassword: 'This is not your password. If you forgot it, sign out and reset it.' },
+};

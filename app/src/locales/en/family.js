@@ -45,10 +45,83 @@ export default {
     codeExpired: 'The code has expired',
     codeExpiredHint: 'Each invite code works for 7 days.',
     membersSeeAll: 'Anyone who joins sees all of your family’s records, health records included.',
+    settings: 'Family settings',
+    edit: 'Family details',
+    timeZone: 'Time zone',
+    timeZoneHint: 'Everyone’s days and totals follow this clock, past days included.',
+    timeNow: 'Now {{time}}',
+    phoneZone: 'This phone',
+    switchFamily: 'Switch family',
+    members: 'Members',
+    memberCount_one: '{{count}} member',
+    memberCount_other: '{{count}} members',
+    roles: { owner: 'Owner', member: 'Member' },
+    you: '{{name}} (you)',
+    makeOwner: {
+      title: 'Make {{name}} the owner?',
+      message:
+        'Only the owner invites and removes members, and adds or deletes children. You stay as a member, and cannot take this back yourself.',
+      action: 'Make owner',
+    },
+    removeMember: {
+      title: 'Remove {{name}} from the family?',
+      message:
+        'What they recorded stays, as “Former member”. The links that they shared and the current invite code stop working.',
+      action: 'Remove',
+    },
+    leave: {
+      title: 'Leave {{name}}?',
+      message:
+        'Its records leave this phone, and the links that you shared stop working. What you recorded stays, as “Former member”. To come back you need a new invitation.',
+      action: 'Leave the family',
+    },
+    departed: 'You are no longer in {{name}}. Its records have left this phone.',
+    deletion: {
+      title: 'Delete the family',
+      instead: 'To leave instead, first make someone else the owner.',
+      what: 'Every child’s records and photos are erased at once, for all members. This cannot be undone.',
+      question: 'Delete {{name}}?',
+    },
+    pregnancy: {
+      due: 'Due {{date}}',
+      weekUnit: 'w',
+      dayUnit: 'd',
+      soFar: 'Pregnant',
+      toGo: 'To go',
+    },
+    birth: {
+      title: 'Baby is here',
+      welcome: 'Congratulations! All that you wrote before the birth stays.',
+      nameHint: 'You can keep the nickname for now.',
+      action: 'Record the birth',
+    },
+    archived: 'Archived',
+    archiveHint:
+      'While a child is archived, ages, prompts and reminders stop on every phone. All the records stay.',
+    archive: {
+      title: 'Archive {{name}}’s record?',
+      message: 'Nothing is erased, and you can undo this at any time.',
+      action: 'Archive',
+    },
+    unarchive: {
+      title: 'Take {{name}}’s record out of the archive?',
+      message: 'Ages, prompts and reminders start again on every phone.',
+      action: 'Unarchive',
+    },
+    kept: 'All the records are kept',
+    keptHint:
+      'The diary and everything else are here whenever you want them. There will be no reminders.',
+    childDeletion: {
+      title: 'Delete this child’s record',
+      question: 'Delete all of {{name}}’s record?',
+      message:
+        'The diary, care log and health records are erased for the whole family. This cannot be undone. To keep them, archive instead.',
+    },
   },
   records: {
     child: {
       name: 'Child',
+      ops: { archive: 'Child: archived', unarchive: 'Child: unarchived' },
       fields: {
         name: 'Child’s name',
         status: 'Born yet?',

@@ -1,3 +1,4 @@
+import { takesPrompts } from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
 import { AppButton, CardList, Choice, ChoiceGroup, Row } from '../../components/index.js';
 import { useAttempt } from '../../hooks/useAttempt.js';
@@ -14,7 +15,8 @@ export const FeedHeader = ({ view: { childId, month, isNewOnly }, onView, onWrit
   const { unseen, entryIds, markSeen } = useUnseen();
   const attempt = useAttempt();
   const draft = useDraftValues('entry', family.id);
-  const yearAgo = useYearAgoEntries(childId);
+  const prompted = family.children.filter(takesPrompts).map(({ id }) => id);
+  const yearAgo = useYearAgoEntries(childId).filter((entry) => prompted.includes(entry.childId));
   const siblings = family.children.length > 1 ? family.children : [];
   const offersNew = isNewOnly || entryIds.length > 0;
 

@@ -13,7 +13,7 @@ import { useIsOnline } from '../../hooks/useAccount.js';
 import { useEditor } from '../../hooks/useEditor.js';
 import { usePrompts } from '../../hooks/useServices.js';
 import { useShares } from '../../hooks/useShares.js';
-import { EmailField } from '../welcome/EmailField.js';
+import { EmailField } from '../welcome/AccountFields.js';
 
 const ShareForm = ({ entry }) => {
   const { t } = useTranslation();

@@ -4,8 +4,10 @@ import { EntryEditorScreen } from './EntryEditorScreen.js';
 import { EntryScreen } from './EntryScreen.js';
 import { ShareEntryScreen } from './ShareEntryScreen.js';
 
+export { DiaryDock } from './DiaryDock.js';
 export { DiaryScreen } from './DiaryScreen.js';
 export { DiaryTabBadge } from './DiaryTabBadge.js';
+export { LatestEntriesCard } from './LatestEntriesCard.js';
 export { useDiaryNotices } from './useDiaryNotices.js';
 
 export const diaryScreens = {

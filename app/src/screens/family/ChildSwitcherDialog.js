@@ -2,22 +2,27 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppDialog, AppText, Icon, Row } from '../../components/index.js';
-import { useToday } from '../../hooks/useClock.js';
-import { useFamily } from '../../hooks/useFamily.js';
-import { useFormat } from '../../hooks/useFormat.js';
-import { usePreference } from '../../hooks/useServices.js';
+import { useFamily, useSwitchTo } from '../../hooks/useFamily.js';
+import { ChildRow } from './ChildRow.js';
 
 export const ChildSwitcherDialog = ({ onDismiss }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { families, child: current, isOwner } = useFamily();
-  const [, openChild] = usePreference('childId');
-  const format = useFormat();
-  const today = useToday();
+  const { families, isOwner, ...open } = useFamily();
+  const switchTo = useSwitchTo();
 
   const closing = (action) => () => {
     onDismiss();
     action();
+  };
+  const choosing = (family, child) => {
+    const isOpen = family.id === open.family.id && child?.id === open.child?.id;
+    return {
+      role: 'radio',
+      'aria-checked': isOpen,
+      end: isOpen && <Icon name="check" tone="blue" />,
+      onPress: closing(() => switchTo(family, child)),
+    };
   };
 
   return (
@@ -28,24 +33,18 @@ export const ChildSwitcherDialog = ({ onDismiss }) => {
             {family.name}
           </AppText>
           {family.children.map((child) => (
-            <Row
-              key={child.id}
-              role="radio"
-              aria-checked={child.id === current.id}
-              icon="baby-face-outline"
-              tone="rose"
-              title={child.name}
-              detail={format.age(child, today)}
-              end={child.id === current.id && <Icon name="check" tone="blue" />}
-              onPress={closing(() => openChild(child.id))}
-            />
+            <ChildRow key={child.id} child={child} {...choosing(family, child)} />
           ))}
+          {family.children.length === 0 && (
+            <Row icon="home-heart" tone="green" title={t('family.noChild')} {...choosing(family)} />
+          )}
         </View>
       ))}
       {isOwner && (
         <Row
           icon="plus"
           title={t('family.addChild')}
+          detail={families.length > 1 && open.family.name}
           onPress={closing(() => navigation.navigate('ChildEditor'))}
         />
       )}

@@ -29,6 +29,12 @@ export const FirstFamilyScreen = ({ navigation }) => {
         onPress={() => navigation.navigate('JoinFamily')}
       />
       {wayOut}
+      <AppButton
+        kind="text"
+        tone="ink"
+        title={t('account.deletion.title')}
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </CreateFamilyScreen>
   );
 };

@@ -18,7 +18,9 @@ export const ChildCard = () => {
 
   const lived = child.birthDate && ageOn(child.birthDate, today);
   const countsDays = lived?.months >= 1 && lived.months < 12;
-  const age = format.facts(format.age(child, today), countsDays && t('time.dayOfLife', lived));
+  const age = child.archived
+    ? t('family.archived')
+    : format.facts(format.age(child, today), countsDays && t('time.dayOfLife', lived));
 
   return (
     <Card style={styles.card}>

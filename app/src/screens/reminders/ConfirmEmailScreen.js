@@ -1,19 +1,13 @@
 import { MAIL_CODE, mailCodeInput } from '@hibinoki/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import {
-  AppButton,
-  AppText,
-  Banner,
-  Card,
-  EditorScreen,
-  TextField,
-} from '../../components/index.js';
+import { AppButton, AppText, Banner, Card, EditorScreen } from '../../components/index.js';
 import { useAttempt } from '../../hooks/useAttempt.js';
 import { useEditor } from '../../hooks/useEditor.js';
 import { useOneAtATime } from '../../hooks/useOneAtATime.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { usePrompts } from '../../hooks/useServices.js';
+import { MailCodeField } from '../welcome/AccountFields.js';
 
 export const ConfirmEmailScreen = ({ route }) => {
   const { t } = useTranslation();
@@ -52,14 +46,7 @@ export const ConfirmEmailScreen = ({ route }) => {
         {sending.isSuccess && (
           <Banner tone="green" icon="check" text={t('reminders.confirm.sent', MAIL_CODE)} />
         )}
-        <TextField
-          name="code"
-          label={t('reminders.confirm.code')}
-          limits={MAIL_CODE}
-          inputMode="numeric"
-          autoComplete="one-time-code"
-          onSubmitEditing={editor.submit}
-        />
+        <MailCodeField onSubmitEditing={editor.submit} />
       </Card>
     </EditorScreen>
   );

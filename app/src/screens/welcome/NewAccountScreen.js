@@ -1,9 +1,9 @@
-import { NAME_LIMITS, PASSWORD_LIMITS, signUpInput } from '@hibinoki/domain';
+import { signUpInput } from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
-import { AppButton, Card, FormScreen, PasswordField, TextField } from '../../components/index.js';
+import { AppButton, Card, FormScreen } from '../../components/index.js';
 import { useAuth } from '../../hooks/useAuth.js';
 import { useEditor } from '../../hooks/useEditor.js';
-import { EmailField } from './EmailField.js';
+import { DisplayNameField, EmailField, NewPasswordField, leadingTo } from './AccountFields.js';
 
 export const NewAccountScreen = ({ navigation }) => {
   const { t, i18n } = useTranslation();
@@ -13,10 +13,6 @@ export const NewAccountScreen = ({ navigation }) => {
     values: { displayName: '', email: '', password: '', locale: i18n.language },
     save: signUp,
   });
-  const then = (name) => ({
-    enterKeyHint: 'next',
-    onSubmitEditing: () => editor.form.setFocus(name),
-  });
 
   return (
     <FormScreen
@@ -25,22 +21,12 @@ export const NewAccountScreen = ({ navigation }) => {
       button={{ title: t('welcome.signUp') }}
     >
       <Card>
-        <TextField
-          isPill
-          name="displayName"
-          label={t('welcome.displayName')}
-          hint={t('welcome.displayNameHint')}
-          limits={NAME_LIMITS}
-          {...then('email')}
-        />
-        <EmailField {...then('password')} />
-        <PasswordField
+        <DisplayNameField isPill {...leadingTo('email', editor)} />
+        <EmailField {...leadingTo('password', editor)} />
+        <NewPasswordField
           isPill
           name="password"
           label={t('welcome.password')}
-          hint={t('welcome.passwordHint', PASSWORD_LIMITS)}
-          limits={PASSWORD_LIMITS}
-          autoComplete="new-password"
           onSubmitEditing={editor.submit}
         />
       </Card>

@@ -1,11 +1,11 @@
-import { PASSWORD_LIMITS, signInInput } from '@hibinoki/domain';
+import { signInInput } from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
-import { Card, FormScreen, PasswordField } from '../../components/index.js';
+import { AppButton, Card, FormScreen } from '../../components/index.js';
 import { useAuth } from '../../hooks/useAuth.js';
 import { useEditor } from '../../hooks/useEditor.js';
-import { EmailField } from './EmailField.js';
+import { CurrentPasswordField, EmailField, leadingTo } from './AccountFields.js';
 
-export const SignInScreen = () => {
+export const SignInScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const { signIn } = useAuth();
   const editor = useEditor({
@@ -13,20 +13,16 @@ export const SignInScreen = () => {
     values: { email: '', password: '' },
     save: signIn,
   });
+  const forgot = () =>
+    navigation.navigate('ForgotPassword', { email: editor.form.getValues('email') });
 
   return (
     <FormScreen title={t('welcome.signIn')} editor={editor} button={{ title: t('welcome.signIn') }}>
       <Card>
-        <EmailField enterKeyHint="next" onSubmitEditing={() => editor.form.setFocus('password')} />
-        <PasswordField
-          isPill
-          name="password"
-          label={t('welcome.password')}
-          limits={PASSWORD_LIMITS}
-          autoComplete="current-password"
-          onSubmitEditing={editor.submit}
-        />
+        <EmailField {...leadingTo('password', editor)} />
+        <CurrentPasswordField isPill onSubmitEditing={editor.submit} />
       </Card>
+      <AppButton kind="text" tone="ink" title={t('account.reset.forgot')} onPress={forgot} />
     </FormScreen>
   );
 };

@@ -1,0 +1,65 @@
+import { SHARE_LIMITS, VACCINE_ADVICE, VACCINE_DATA } from '@hibinoki/domain';
+import { openURL } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import mark from '../../../assets/mark.png';
+import { AppText, CardList, Icon, Row, ScreenFrame, ScreenScroll } from '../../components/index.js';
+import { SPACE } from '../../constants/theme.js';
+import { useAttempt } from '../../hooks/useAttempt.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useDevice } from '../../hooks/useServices.js';
+
+const PRIVACY = ['server', 'readers', 'phone', 'crashes', 'erasing'];
+const FONT_LICENCE = 'https://openfontlicense.org';
+
+export const AboutScreen = () => {
+  const { t, i18n } = useTranslation();
+  const { appVersion } = useDevice();
+  const format = useFormat();
+  const attempt = useAttempt();
+  const passage = (name) =>
+    t(`more.about.${name}`, { returnObjects: true, days: SHARE_LIMITS.days });
+  const { reviewer, reviewedOn } = VACCINE_DATA.review;
+  const vaccineFacts = [
+    VACCINE_ADVICE.basis[i18n.language],
+    t('vaccines.sheet.asOf', { date: format.date(VACCINE_DATA.asOf, 'asOf') }),
+    reviewer
+      ? t('vaccines.sheet.reviewed', { reviewer, date: format.date(reviewedOn, 'asOf') })
+      : t('vaccines.sheet.notReviewed'),
+  ];
+
+  return (
+    <ScreenFrame title={t('more.about.title')}>
+      <ScreenScroll>
+        <View style={styles.brand}>
+          <Image aria-hidden source={mark} style={styles.mark} />
+          <AppText variant="title">{t('common.appName')}</AppText>
+          <AppText variant="detail" tone="muted">
+            {t('more.about.version', { appVersion })}
+          </AppText>
+        </View>
+        <CardList title={t('more.about.privacy')}>
+          {PRIVACY.map((name) => (
+            <Row key={name} {...passage(name)} />
+          ))}
+        </CardList>
+        <CardList title={t('more.about.sources')}>
+          <Row title={t('more.about.vaccines')} detail={vaccineFacts.join(t('time.between'))} />
+          <Row {...passage('handbook')} />
+          <Row {...passage('growth')} />
+          <Row
+            role="link"
+            {...passage('font')}
+            end={<Icon name="open-in-new" tone="muted" />}
+            onPress={() => attempt(() => openURL(FONT_LICENCE))}
+          />
+        </CardList>
+      </ScreenScroll>
+    </ScreenFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  brand: { alignItems: 'center', paddingBottom: SPACE.xs },
+  mark: { width: 72, height: 72, marginBottom: SPACE.xs },
+});

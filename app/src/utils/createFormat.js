@@ -41,7 +41,7 @@ export function createFormat({ t, language, timeZone }) {
   const duration = (minutes) =>
     joined(durationParts(minutes).map(({ value, unit }) => value + unit));
 
-  /** A child's age on a date, the weeks of pregnancy before the birth, or null. */
+  /** A child's age on a date, or the weeks of pregnancy. Null before both, and when archived. */
   function age({ birthDate, dueDate, archived }, day) {
     if (archived) return null;
     const lived = birthDate && ageOn(birthDate, day);

@@ -15,6 +15,7 @@ export default {
     all: 'All',
     jump: 'Jump to a month',
     toNewest: 'Newest',
+    latest: 'Latest in the diary',
     yearAgo: 'One year ago today',
     news: { entry: 'New', comment: 'New comment' },
     newCount: '{{count}} new',

@@ -15,6 +15,7 @@ export default {
     all: 'すべて',
     jump: '月を選ぶ',
     toNewest: '最新へ',
+    latest: '最近の日記',
     yearAgo: '1年前の今日',
     news: { entry: '新着', comment: '新着コメント' },
     newCount: '新着 {{count}}件',

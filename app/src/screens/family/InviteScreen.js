@@ -14,14 +14,14 @@ import {
 } from '../../components/index.js';
 import { RADIUS, SPACE } from '../../constants/theme.js';
 import { useAttempt } from '../../hooks/useAttempt.js';
-import { useNow, useToday } from '../../hooks/useClock.js';
+import { useToday } from '../../hooks/useClock.js';
 import { useColors } from '../../hooks/useColors.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useInvite } from '../../hooks/useInvite.js';
 import { useDevice, usePrompts } from '../../hooks/useServices.js';
 
-const CodeCard = ({ invite: { code, url, expiresAt }, renew }) => {
+const CodeCard = ({ invite: { code, url, expiresAt }, isExpired, renew }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -30,7 +30,6 @@ const CodeCard = ({ invite: { code, url, expiresAt }, renew }) => {
   const { sharing } = useDevice();
   const { timeZone } = useFamily();
   const backgroundColor = useColors().well;
-  const isExpired = Date.parse(expiresAt) <= useNow();
   const renewal = t('family.newCode');
 
   if (isExpired) {
@@ -87,12 +86,12 @@ const CodeCard = ({ invite: { code, url, expiresAt }, renew }) => {
 
 export const InviteScreen = () => {
   const { t } = useTranslation();
-  const { query, renew } = useInvite();
+  const { query, isExpired, renew } = useInvite();
   return (
     <ScreenFrame title={t('family.invite')}>
       <ScreenScroll>
         <QueryState query={query}>
-          {(invite) => <CodeCard invite={invite} renew={renew} />}
+          {(invite) => <CodeCard {...{ invite, isExpired, renew }} />}
         </QueryState>
         {query.data && <Banner icon="shield-account-outline" text={t('family.membersSeeAll')} />}
       </ScreenScroll>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CardList, Row } from '../../components/index.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { InviteRow } from './InviteRow.js';
+import { InviteRowWithCode } from './InviteRow.js';
 import { MemberDialog } from './MemberDialog.js';
 
 const LOOKS = {
@@ -35,7 +35,7 @@ export const MembersCard = () => {
             onPress={isOwner && userId !== ownId ? () => choose(id) : undefined}
           />
         ))}
-        {isOwner && <InviteRow />}
+        {isOwner && <InviteRowWithCode />}
       </CardList>
       {chosen && <MemberDialog member={chosen} onDismiss={() => choose(null)} />}
     </>

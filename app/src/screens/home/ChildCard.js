@@ -9,23 +9,31 @@ import { useFamily } from '../../hooks/useFamily.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { ChildSwitcherDialog } from '../family/index.js';
 
+/** The line under the name. */
+function useStanding(child) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  if (child.archived) return t('family.archived');
+  if (child.status === 'expected') {
+    return t('family.pregnancy.due', { date: format.dateSeenFrom(child.dueDate, today) });
+  }
+  const lived = ageOn(child.birthDate, today);
+  const countsDays = lived?.months >= 1 && lived.months < 12;
+  return format.facts(format.age(child, today), countsDays && t('time.dayOfLife', lived));
+}
+
 export const ChildCard = () => {
   const { t } = useTranslation();
   const { child } = useFamily();
   const format = useFormat();
-  const today = useToday();
+  const standing = useStanding(child);
   const [isSwitching, setIsSwitching] = useState(false);
-
-  const lived = child.birthDate && ageOn(child.birthDate, today);
-  const countsDays = lived?.months >= 1 && lived.months < 12;
-  const age = child.archived
-    ? t('family.archived')
-    : format.facts(format.age(child, today), countsDays && t('time.dayOfLife', lived));
 
   return (
     <Card style={styles.card}>
       <Touchable
-        label={format.facts(child.name, age, t('family.switchChild'))}
+        label={format.facts(child.name, standing, t('family.switchChild'))}
         style={styles.child}
         onPress={() => setIsSwitching(true)}
       >
@@ -43,7 +51,7 @@ export const ChildCard = () => {
             <Icon name="chevron-down" size={20} />
           </View>
           <AppText variant="detail" tone="muted">
-            {age}
+            {standing}
           </AppText>
         </View>
       </Touchable>
@@ -56,6 +64,6 @@ export const ChildCard = () => {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.xs },
   child: { flexGrow: 1, flexBasis: 190, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  words: { flexShrink: 1 },
+  words: { flexShrink: 1, minWidth: 0 },
   name: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 });

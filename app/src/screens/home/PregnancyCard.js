@@ -4,20 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { AppButton, Card, Figure, FigureRow } from '../../components/index.js';
 import { useToday } from '../../hooks/useClock.js';
 import { useFamily } from '../../hooks/useFamily.js';
-import { useFormat } from '../../hooks/useFormat.js';
 
 export const PregnancyCard = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { dueDate } = useFamily().child;
-  const format = useFormat();
   const today = useToday();
   const pregnancy = pregnancyOn(dueDate, today);
   const daysLeft = daysBetween(today, dueDate);
   const part = (unit, count) => ({ value: count, unit: t(`family.pregnancy.${unit}`) });
 
   return (
-    <Card title={t('family.pregnancy.due', { date: format.dateSeenFrom(dueDate, today) })}>
+    <Card title={t('time.today')}>
       <FigureRow>
         {pregnancy && (
           <Figure

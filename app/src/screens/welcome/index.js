@@ -5,8 +5,7 @@ import { ResetPasswordScreen } from './ResetPasswordScreen.js';
 import { SignInScreen } from './SignInScreen.js';
 import { WelcomeScreen } from './WelcomeScreen.js';
 
-export { CrashScreen } from './CrashScreen.js';
-export { UnreadableScreen } from './UnreadableScreen.js';
+export { CrashScreen, UnreadableScreen } from './TroubleScreens.js';
 
 export const welcomeScreens = {
   Welcome: WelcomeScreen,

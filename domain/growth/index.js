@@ -1,1 +1,4 @@
+export * from './growthChart.js';
+export * from './growthHistory.js';
 export * from './measurementInput.js';
+export * from './wording.js';

@@ -1,7 +1,7 @@
 import { defineRecord } from '../records/defineRecord.js';
 import { OWN_RECORD } from '../records/permissions.js';
 import { dateIn } from '../time/index.js';
-import { measurementInput } from './measurementInput.js';
+import { measurementInput, measuresIn } from './measurementInput.js';
 
 export const measurement = defineRecord({
   type: 'measurement',
@@ -9,9 +9,9 @@ export const measurement = defineRecord({
   parent: 'child',
   input: measurementInput,
   may: OWN_RECORD,
-  faults: ({ date, weightKg, heightCm, headCm }, { now, family }) => ({
-    date: date > dateIn(now, family.timeZone) && 'inFuture',
-    weightKg: !weightKg && !heightCm && !headCm && 'nothingMeasured',
+  faults: (record, { now, family }) => ({
+    date: record.date > dateIn(now, family.timeZone) && 'inFuture',
+    weightKg: measuresIn(record).length === 0 && 'nothingMeasured',
   }),
   placeOf: ({ date }) => ({ from: date }),
 });

@@ -1,1 +1,2 @@
-export {};
+export * from './mouth.js';
+export { toothForm } from './toothInput.js';

@@ -10,7 +10,7 @@ function remindersOf({ child, timeZone, records }, sources, now) {
   if (!takesPrompts(child)) return [];
   const today = dateIn(now, timeZone);
   return sources
-    .flatMap(({ type, remindersFor }) => remindersFor(child, records[type], today))
+    .flatMap(({ type, remindersFor }) => remindersFor(child, records[type], today, timeZone))
     .map((reminder) => ({
       ...reminder,
       id: [child.id, reminder.kind, reminder.key].join('/'),

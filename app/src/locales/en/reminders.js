@@ -20,6 +20,7 @@ export default {
         title: 'Time to book',
         detail: 'When a routine vaccine has no date yet, and before its free period ends',
       },
+      handbook: { title: 'Handbook', detail: 'Once, when your child reaches each age in it' },
     },
     kinds: {
       appointmentSoon: {
@@ -37,6 +38,10 @@ export default {
       lastCall: {
         title: '{{name}} has vaccinations still to book',
         body: '{{subject}}: the last good date is {{when}}.',
+      },
+      handbookStage: {
+        title: 'A new page in {{name}}’s handbook',
+        body: '{{subject}}: note down what you have seen, whenever it suits you.',
       },
     },
     confirm: {

@@ -17,6 +17,7 @@ export default {
         title: '予約の時期',
         detail: '予定のない定期接種が近づいたときと、無料の期間が終わる前',
       },
+      handbook: { title: '母子手帳', detail: '記録する月齢・年齢になったときに1回' },
     },
     kinds: {
       appointmentSoon: {
@@ -34,6 +35,10 @@ export default {
       lastCall: {
         title: '{{name}}さんの予防接種の期限が近づいています',
         body: '{{subject}}は、{{when}}までに受けましょう。',
+      },
+      handbookStage: {
+        title: '{{name}}さんの母子手帳が新しいページになりました',
+        body: '「{{subject}}」のようすを、お時間のあるときに残しませんか。',
       },
     },
     confirm: {

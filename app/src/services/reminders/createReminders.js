@@ -5,6 +5,7 @@ import { readPlan } from './readPlan.js';
 import { reconcile } from './reconcile.js';
 
 const HANDED_OVER = 'reminders';
+const WRITTEN = 'remindersWritten';
 const NOTHING = { permission: null, waiting: [], tapped: null };
 
 /**
@@ -28,6 +29,19 @@ export function createReminders({ device, i18n, preferences, auth }, sources = R
     return canAskAgain && !preferences.store.getState().wasAskedToNotify ? 'unasked' : 'denied';
   }
 
+  const keep = (account, key, value) => signedIn() === account && account.folder.set(key, value);
+
+  /** Once for each reminder, or a write that the server refuses would be made again without end. */
+  async function makeWrites(account, shown) {
+    const written = (await account.folder.get(WRITTEN)) ?? [];
+    for (const { id, at, writesOnceShown } of shown) {
+      if (!writesOnceShown || written.includes(id)) continue;
+      await Promise.all(writesOnceShown(at).map((write) => account.write(write)));
+      written.push(id);
+      await keep(account, WRITTEN, written);
+    }
+  }
+
   async function bringUpToDate(account) {
     const { localCopy, folder } = account;
     const { language, mutedReminders } = preferences.store.getState();
@@ -49,11 +63,10 @@ export function createReminders({ device, i18n, preferences, auth }, sources = R
     store.setState({ permission, waiting: plan.filter(({ wasShown }) => !wasShown) });
 
     const allowed = permission === 'granted' ? plan : [];
-    const remember = (known) => signedIn() === account && folder.set(HANDED_OVER, known);
+    const remember = (known) => keep(account, HANDED_OVER, known);
     await reconcile(notifications, { ...moment, plan: allowed, remember });
     const shown = allowed.filter(({ at }) => at <= moment.now);
-    const writes = shown.flatMap(({ at, writesOnceShown }) => writesOnceShown?.(at) ?? []);
-    await Promise.all(writes.map((write) => account.write(write)));
+    await makeWrites(account, shown);
   }
 
   /** Calls that arrive while a turn is still waiting share it. */

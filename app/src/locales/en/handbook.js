@@ -1,1 +1,83 @@
-export default {};
+import { handbookLabels } from '@hibinoki/domain';
+
+export default {
+  handbook: {
+    title: 'Handbook',
+    now: 'Now',
+    beginnings: 'Pregnancy and birth',
+    stages: 'By age',
+    from: 'From {{date}}',
+    recorded: '{{number}}\u00A0recorded',
+    toRecord: '{{number}} to record',
+    afterBirth: 'The pages for the birth and for each age open once your baby is born.',
+    edition:
+      'Based on the {{year}} form of Japan’s Maternal and Child Health Handbook, with its known later additions. Clinics still ask for the paper book.',
+    ownPace:
+      'Every child has their own pace, and many do these things later. If anything worries you, ask at a check-up.',
+    notice: {
+      title: 'Handbook: {{page}}',
+      blank: 'Keep the dates and your notes',
+      toRecord_one: '{{count}} thing to record',
+      toRecord_other: '{{count}} things to record',
+    },
+    sections: {
+      events: 'Days to remember',
+      milestones: 'Milestones',
+      checks: 'Check-ups and tests',
+      habits: 'Daily life',
+      concerns: 'Any worries?',
+      notes: 'Notes',
+    },
+    dateOf: {
+      birth: 'Born on',
+      event: 'Date',
+      first: 'First time',
+      skill: 'Seen on',
+      checkup: 'Check-up date',
+      screening: 'Test date',
+      stool: 'Seen on',
+      habit: 'Answered on',
+      concern: 'Answered on',
+      text: 'Written on',
+    },
+    units: { gestationWeeks: 'weeks', gestationDays: 'days' },
+    stoolNumber: 'No. {{number}}',
+    stoolHint: 'Compare it in daylight with the colour card in the paper book.',
+    advice: {
+      mention: 'Worth raising with your doctor, or at the next check-up.',
+      eyeDoctor: 'Please see an eye doctor straight away.',
+      paleStool: 'Numbers 1 to 3 need a doctor promptly. Please call your clinic today.',
+    },
+  },
+  time: { beforeTheBirth: 'Before the birth' },
+  records: {
+    handbookRecord: {
+      name: 'Handbook',
+      ops: { create: 'Handbook' },
+      delete: 'Delete this record',
+      deleteQuestion: 'Delete what is recorded for this item?',
+      fields: {
+        itemId: 'Item',
+        achievedOn: 'Date',
+        answer: 'Does this apply?',
+        result: 'Result',
+        stoolColour: 'Closest number',
+        birthTime: 'Time of birth',
+        gestationWeeks: 'Weeks of pregnancy',
+        gestationDays: 'And days',
+        place: 'Place of birth',
+        weightKg: 'Weight, kg',
+        heightCm: 'Height, cm',
+        headCm: 'Head, cm',
+        note: 'Note',
+        notifiedAt: 'Reminder shown',
+      },
+      values: {
+        itemId: handbookLabels('en'),
+        answer: { true: 'Yes', false: 'No' },
+        result: { clear: 'All well', watch: 'Keep an eye on it', furtherTests: 'Further tests' },
+      },
+    },
+  },
+  faults: { undatedFigures: 'Choose the date, so that the figures can go on the growth chart.' },
+};

@@ -1,1 +1,82 @@
-export default {};
+import { handbookLabels } from '@hibinoki/domain';
+
+export default {
+  handbook: {
+    title: '母子手帳',
+    now: 'いまのページ',
+    beginnings: '妊娠・出産',
+    stages: '月齢・年齢ごとの記録',
+    from: '{{date}}から',
+    recorded: '記録{{number}}件',
+    toRecord: '書ける項目{{number}}件',
+    afterBirth: '出産と月齢ごとのページは、赤ちゃんが生まれたら使えるようになります。',
+    edition:
+      '{{year}}年の母子健康手帳の様式と、その後の追加のうち確認できたものをもとにしています。健診や受診には、紙の母子手帳もお持ちください。',
+    ownPace:
+      '育ちのペースは一人ひとり違い、あとからできるようになる子もたくさんいます。気になることは健診で相談しましょう。',
+    notice: {
+      title: '母子手帳 {{page}}',
+      blank: '日付やメモを残せます',
+      toRecord: '記録できる項目が{{count}}件あります',
+    },
+    sections: {
+      events: 'できごと',
+      milestones: '育ちのようす',
+      checks: '健診・検査',
+      habits: 'ふだんの生活',
+      concerns: '気になること',
+      notes: 'メモ',
+    },
+    dateOf: {
+      birth: '生まれた日',
+      event: '日付',
+      first: 'はじめての日',
+      skill: '見られた日',
+      checkup: '健診を受けた日',
+      screening: '検査を受けた日',
+      stool: '確認した日',
+      habit: '記入日',
+      concern: '記入日',
+      text: '記入日',
+    },
+    units: { gestationWeeks: '週', gestationDays: '日' },
+    stoolNumber: '{{number}}番',
+    stoolHint: '明るいところで、紙の母子手帳の便色カードと見比べてください。',
+    advice: {
+      mention: 'かかりつけ医や、次の健診で相談してみましょう。',
+      eyeDoctor: 'すぐに眼科を受診してください。',
+      paleStool: '1〜3番に近いときは、早めの受診が必要です。今日のうちに小児科へご相談ください。',
+    },
+  },
+  time: { beforeTheBirth: '生まれる前' },
+  records: {
+    handbookRecord: {
+      name: '母子手帳',
+      ops: { create: '母子手帳の記録' },
+      delete: 'この記録を削除',
+      deleteQuestion: 'この項目の記録を削除しますか？',
+      fields: {
+        itemId: '項目',
+        achievedOn: '日付',
+        answer: 'あてはまりますか',
+        result: '結果',
+        stoolColour: 'いちばん近い番号',
+        birthTime: '生まれた時刻',
+        gestationWeeks: '妊娠期間の週数',
+        gestationDays: '妊娠期間の日数',
+        place: '生まれた場所',
+        weightKg: '体重（kg）',
+        heightCm: '身長（cm）',
+        headCm: '頭囲（cm）',
+        note: 'メモ',
+        notifiedAt: 'お知らせした日時',
+      },
+      values: {
+        itemId: handbookLabels('ja'),
+        answer: { true: 'はい', false: 'いいえ' },
+        result: { clear: '異常なし', watch: '経過観察', furtherTests: '再検査・精密検査' },
+      },
+    },
+  },
+  faults: { undatedFigures: '成長のグラフにのせるため、日付を選んでください。' },
+};

@@ -1,2 +1,10 @@
-export const teethScreens = {};
-export const TeethTile = () => null;
+import { TeethScreen } from './TeethScreen.js';
+import { ToothEditorScreen } from './ToothEditorScreen.js';
+
+export { TeethTile } from './TeethTile.js';
+export { ToothRow } from './ToothRow.js';
+
+export const teethScreens = {
+  inTabs: { Teeth: TeethScreen },
+  full: { ToothEditor: ToothEditorScreen },
+};

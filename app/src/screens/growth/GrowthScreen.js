@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import {
+  CardSlice,
+  EmptyState,
+  QueryState,
+  RoundButton,
+  ScreenFrame,
+  ScreenList,
+} from '../../components/index.js';
+import { GROWTH_LOOK } from '../../constants/handbook.js';
+import { useFamily } from '../../hooks/useFamily.js';
+import { useGrowthHistory } from '../../hooks/useGrowthHistory.js';
+import { ChildLine } from '../vaccines/ChildLine.js';
+import { GrowthCard } from './GrowthCard.js';
+import { MeasurementRow } from './MeasurementRow.js';
+
+export const GrowthScreen = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isBorn = Boolean(useFamily().child.birthDate);
+  const query = useGrowthHistory();
+  const history = query.data ?? [];
+  const add = () => navigation.navigate('MeasurementEditor');
+  const empty = isBorn
+    ? {
+        title: t('growth.empty'),
+        hint: t('growth.emptyHint'),
+        action: { title: t('growth.addFirst'), onPress: add },
+      }
+    : { title: t('growth.beforeBirth'), hint: t('growth.beforeBirthHint') };
+
+  return (
+    <ScreenFrame
+      title={t('growth.title')}
+      action={
+        isBorn && <RoundButton kind="filled" icon="plus" label={t('growth.add')} onPress={add} />
+      }
+    >
+      <ScreenList
+        data={history}
+        ListHeaderComponent={
+          <>
+            <ChildLine />
+            {isBorn && history.length > 0 && <GrowthCard history={history} />}
+          </>
+        }
+        ListEmptyComponent={
+          <QueryState query={query}>{() => <EmptyState {...GROWTH_LOOK} {...empty} />}</QueryState>
+        }
+        renderItem={({ item, index }) => (
+          <CardSlice isFirst={index === 0} isLast={index === history.length - 1}>
+            <MeasurementRow measurement={item} />
+          </CardSlice>
+        )}
+      />
+    </ScreenFrame>
+  );
+};

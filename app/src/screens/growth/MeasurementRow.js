@@ -1,0 +1,37 @@
+import { handbookItemOf, handbookWords } from '@hibinoki/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../components/index.js';
+import { GROWTH_LOOK, HANDBOOK_LOOK } from '../../constants/handbook.js';
+import { useToday } from '../../hooks/useClock.js';
+import { useFamily } from '../../hooks/useFamily.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useGrowthWords } from './useGrowthWords.js';
+
+/** Opens the measurement, or the handbook item that holds its figures. */
+export const MeasurementRow = ({ measurement }) => {
+  const { i18n } = useTranslation();
+  const navigation = useNavigation();
+  const { child } = useFamily();
+  const format = useFormat();
+  const today = useToday();
+  const words = useGrowthWords();
+  const { id, childId, itemId, date } = measurement;
+  const occasion = itemId
+    ? handbookWords(handbookItemOf(itemId), 'label', i18n.language)
+    : format.age(child, date);
+
+  return (
+    <Row
+      {...(itemId ? HANDBOOK_LOOK : GROWTH_LOOK)}
+      testID="measurement"
+      title={words.figures(measurement)}
+      detail={format.facts(format.dateSeenFrom(date, today), occasion)}
+      onPress={() =>
+        itemId
+          ? navigation.navigate('HandbookEditor', { childId, itemId })
+          : navigation.navigate('MeasurementEditor', { id })
+      }
+    />
+  );
+};

@@ -31,7 +31,14 @@ function described(item, { id: stage, dueMonths } = {}) {
   const asked = details.filter(
     (name) => !(name === 'headCm' && dueMonths > HEAD_MEASURED_TO_MONTHS),
   );
-  return { ...item, ...kind, stage, dueMonths, fields: ['achievedOn', ...asked, 'note'] };
+  return {
+    ...item,
+    ...kind,
+    stage,
+    dueMonths,
+    details: asked,
+    fields: ['achievedOn', ...asked, 'note'],
+  };
 }
 
 export const PAGES = data.pages.map((page) => ({

@@ -40,7 +40,9 @@ export default {
       concern: 'Answered on',
       text: 'Written on',
     },
-    units: { gestationWeeks: 'weeks', gestationDays: 'days' },
+    weeks: 'weeks',
+    days: 'days',
+    daysHint: 'For 39 weeks and 2 days, enter 2.',
     stoolNumber: 'No. {{number}}',
     stoolHint: 'Compare it in daylight with the colour card in the paper book.',
     advice: {

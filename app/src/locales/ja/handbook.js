@@ -39,7 +39,9 @@ export default {
       concern: '記入日',
       text: '記入日',
     },
-    units: { gestationWeeks: '週', gestationDays: '日' },
+    weeks: '週',
+    days: '日',
+    daysHint: '39週2日なら「2」と入力します。',
     stoolNumber: '{{number}}番',
     stoolHint: '明るいところで、紙の母子手帳の便色カードと見比べてください。',
     advice: {

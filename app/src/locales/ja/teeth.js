@@ -9,7 +9,7 @@ export default {
     bearings,
     states: {
       none: 'まだ生えていない',
-      erupted: '生えた（生えかわり前）',
+      erupted: '生えかわり前',
       replaced: '生えかわった',
     },
     number: '{{number}}本',

@@ -1,4 +1,4 @@
-import { MEASURES, growthChart } from '@hibinoki/domain';
+import { MEASURES, MEASURE_UNITS, growthChart, measuresIn } from '@hibinoki/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,7 +16,7 @@ export const GrowthCard = ({ history }) => {
   const format = useFormat();
   const today = useToday();
   const words = useGrowthWords();
-  const [name, setName] = useState(() => MEASURES.find((one) => history.some((at) => at[one])));
+  const [name, setName] = useState(measuresIn(history[0])[0]);
   const titleOf = (measure) => t(`records.measurement.fields.${measure}`);
 
   const chart = growthChart(child, history, name);
@@ -46,7 +46,7 @@ export const GrowthCard = ({ history }) => {
         </View>
         <GrowthPlot
           {...chart}
-          unit={name === 'weightKg' ? 'kg' : 'cm'}
+          unit={MEASURE_UNITS[name]}
           label={t('growth.chart', { measure: titleOf(name), latest: headline })}
         />
         <AppText variant="detail" tone="muted">

@@ -8,6 +8,7 @@ import { AxisLabel } from '../care/rhythm/AxisLabel.js';
 const HEIGHT = 250;
 const EDGE = { top: 24, right: 8, bottom: 36, left: 30 };
 const MOST_STEPS = 7;
+const LEAST_RANGE = 4;
 
 /** Round numbers, evenly spaced, that enclose `low` and `high`. */
 function ticksAround(low, high) {
@@ -17,13 +18,20 @@ function ticksAround(low, high) {
   return Array.from({ length: steps + 1 }, (_, at) => (first + at) * step);
 }
 
+/** Close figures get room around them, or a few grams would look like a leap. */
+function levelsFor(values) {
+  const [low, high] = [Math.min(...values), Math.max(...values)];
+  const room = Math.max(0, LEAST_RANGE - (high - low)) / 2;
+  return ticksAround(Math.max(0, low - room), high + room);
+}
+
 const scale = (ticks, from, to) => (value) =>
   from + ((value - ticks[0]) / (ticks.at(-1) - ticks[0])) * (to - from);
 
 /** Draws a `growthChart`: the child's line over the national band. */
 export const GrowthPlot = ({ points, band, spanMonths, unit, label }) => {
   const { t } = useTranslation();
-  const { amber, card, chart, divider, tint } = useColors();
+  const { amber, chart, divider, tint } = useColors();
   const [width, onLayout] = useWidth();
   const [right, foot] = [width - EDGE.right, HEIGHT - EDGE.bottom];
 
@@ -31,7 +39,7 @@ export const GrowthPlot = ({ points, band, spanMonths, unit, label }) => {
   const ages = ticksAround(0, spanMonths / monthsInUnit);
   const values = [...points.map(({ value }) => value), ...band.flatMap(({ p3, p97 }) => [p3, p97])];
   if (values.length === 0) return null;
-  const levels = ticksAround(Math.min(...values), Math.max(...values));
+  const levels = levelsFor(values);
   const xOfAge = scale(ages, EDGE.left, right);
   const x = (months) => xOfAge(months / monthsInUnit);
   const y = scale(levels, foot, EDGE.top);
@@ -86,10 +94,8 @@ export const GrowthPlot = ({ points, band, spanMonths, unit, label }) => {
               key={id}
               cx={x(months)}
               cy={y(value)}
-              r={at === points.length - 1 ? 6 : 3.5}
+              r={at === points.length - 1 ? 5.5 : 3.5}
               fill={amber}
-              stroke={at === points.length - 1 ? card : 'none'}
-              strokeWidth={2}
             />
           ))}
         </Svg>

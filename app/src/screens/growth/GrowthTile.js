@@ -1,4 +1,3 @@
-import { measuresIn } from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
 import { GROWTH_LOOK } from '../../constants/handbook.js';
 import { useGrowthHistory } from '../../hooks/useGrowthHistory.js';
@@ -9,13 +8,6 @@ export const GrowthTile = () => {
   const { t } = useTranslation();
   const words = useGrowthWords();
   const { data: history } = useGrowthHistory();
-
-  function latestFigure([latest]) {
-    if (!latest) return null;
-    const [name] = measuresIn(latest);
-    return { text: words.figure(name, latest[name]) };
-  }
-
-  const pill = history && latestFigure(history);
+  const pill = history && (history.length > 0 ? { text: words.figures(history[0])[0] } : null);
   return <HealthTile {...GROWTH_LOOK} title={t('growth.title')} pill={pill} screen="Growth" />;
 };

@@ -1,4 +1,4 @@
-import { MEASUREMENT_LIMITS, isInGrams } from '@hibinoki/domain';
+import { MEASUREMENT_LIMITS, MEASURE_UNITS, inGrams, isInGrams } from '@hibinoki/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/index.js';
@@ -9,17 +9,19 @@ export const MeasureField = ({ name, isOptional }) => {
   const { t } = useTranslation();
   const field = useFieldWords('measurement');
   const text = useWatch({ name });
-  const units =
-    name === 'weightKg'
-      ? { unit: isInGrams(text) ? 'g' : 'kg', hint: t('growth.weightHint') }
-      : { unit: 'cm' };
+  const isWeight = name === 'weightKg';
+  const limits = MEASUREMENT_LIMITS[name];
+  const reading =
+    isWeight && isInGrams(text)
+      ? { unit: 'g', limits: { min: inGrams(limits.min), max: inGrams(limits.max) } }
+      : { unit: MEASURE_UNITS[name], limits };
 
   return (
     <TextField
       {...field(name)}
-      {...units}
+      {...reading}
       isOptional={isOptional}
-      limits={MEASUREMENT_LIMITS[name]}
+      hint={isWeight && t('growth.weightHint')}
       inputMode="decimal"
     />
   );

@@ -17,16 +17,19 @@ export const MeasurementRow = ({ measurement }) => {
   const today = useToday();
   const words = useGrowthWords();
   const { id, childId, itemId, date } = measurement;
-  const occasion = itemId
-    ? handbookWords(handbookItemOf(itemId), 'label', i18n.language)
-    : format.age(child, date);
+  const occasion = itemId && handbookWords(handbookItemOf(itemId), 'label', i18n.language);
+  const [first, second, third] = words.figures(measurement);
+  const lines = [
+    format.facts(format.dateSeenFrom(date, today), !itemId && format.age(child, date)),
+    format.facts(occasion, third),
+  ];
 
   return (
     <Row
       {...(itemId ? HANDBOOK_LOOK : GROWTH_LOOK)}
       testID="measurement"
-      title={words.figures(measurement)}
-      detail={format.facts(format.dateSeenFrom(date, today), occasion)}
+      title={format.facts(first, second)}
+      detail={lines.filter(Boolean).join('\n')}
       onPress={() =>
         itemId
           ? navigation.navigate('HandbookEditor', { childId, itemId })

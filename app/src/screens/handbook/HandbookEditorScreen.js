@@ -1,6 +1,7 @@
 import { asHandbookForm, handbookForm, handbookItemOf, suggestedDateOf } from '@hibinoki/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AgeDateField } from '../../components/fields/AgeDateField.js';
 import { AppText, Card, EditorScreen, HistoryLine } from '../../components/index.js';
 import { SlotGate } from '../../components/SlotGate.js';
 import { useToday } from '../../hooks/useClock.js';
@@ -13,6 +14,7 @@ import { useHandbookWords } from './useHandbookWords.js';
 const AdviceOnForm = ({ item }) => <AdviceBanner item={item} values={useWatch()} />;
 
 const ItemForm = ({ item, title, ...target }) => {
+  const { t } = useTranslation();
   const { child } = useFamily();
   const today = useToday();
   const words = useHandbookWords();
@@ -35,11 +37,10 @@ const ItemForm = ({ item, title, ...target }) => {
             {hint}
           </AppText>
         )}
-        {item.fields
-          .filter((name) => name !== 'note')
-          .map((name) => (
-            <ItemField key={name} name={name} kind={item.kind} />
-          ))}
+        <AgeDateField name="achievedOn" label={t(`handbook.dateOf.${item.kind}`)} isOptional />
+        {item.details.map((name) => (
+          <ItemField key={name} name={name} />
+        ))}
         <AdviceOnForm item={item} />
         <ItemField name="note" />
       </Card>

@@ -1,12 +1,11 @@
 import { CHECK_RESULTS, HANDBOOK_LIMITS, STOOL_COLOURS } from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
-import { AgeDateField } from '../../components/fields/AgeDateField.js';
 import { ChoiceField, TextField, TimeField } from '../../components/index.js';
 import { useFieldWords } from '../../hooks/useFieldWords.js';
 import { MeasureField } from '../growth/index.js';
 
-/** One of the fields that an item of this `kind` takes. */
-export const ItemField = ({ name, kind }) => {
+/** One of the fields that an item takes after its date. */
+export const ItemField = ({ name }) => {
   const { t } = useTranslation();
   const words = useFieldWords('handbookRecord');
   const field = (codes) => ({
@@ -16,8 +15,6 @@ export const ItemField = ({ name, kind }) => {
   });
 
   switch (name) {
-    case 'achievedOn':
-      return <AgeDateField {...field()} label={t(`handbook.dateOf.${kind}`)} />;
     case 'answer':
       return <ChoiceField {...field([true, false])} />;
     case 'result':
@@ -29,8 +26,16 @@ export const ItemField = ({ name, kind }) => {
     case 'birthTime':
       return <TimeField {...field()} />;
     case 'gestationWeeks':
+      return <TextField {...field()} unit={t('handbook.weeks')} inputMode="numeric" />;
     case 'gestationDays':
-      return <TextField {...field()} unit={t(`handbook.units.${name}`)} inputMode="numeric" />;
+      return (
+        <TextField
+          {...field()}
+          unit={t('handbook.days')}
+          hint={t('handbook.daysHint')}
+          inputMode="numeric"
+        />
+      );
     case 'place':
       return <TextField {...field()} />;
     case 'note':

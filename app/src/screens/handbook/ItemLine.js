@@ -9,7 +9,12 @@ import { useHandbookWords } from './useHandbookWords.js';
 // Before and after it is recorded. An answer or a note is no achievement, so it gets no tick.
 const TICKS = ['circle-outline', 'check-circle'];
 const ANSWERS = ['message-question-outline', 'message-text'];
-const MARKS = { habit: ANSWERS, concern: ANSWERS, text: ['pencil-outline', 'pencil'] };
+const MARKS = {
+  habit: ANSWERS,
+  concern: ANSWERS,
+  stool: ANSWERS,
+  text: ['pencil-outline', 'pencil'],
+};
 
 /** An item on its page, over what is recorded for it. */
 export const ItemLine = ({ item }) => {

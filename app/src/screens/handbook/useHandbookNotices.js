@@ -22,7 +22,7 @@ export function useHandbookNotices() {
     onPress: () => navigation.navigate('HandbookPage', { id: page.id }),
   });
 
-  if (child.status === 'expected') {
+  if (child.status === 'expected' && !child.archived) {
     return pages.map((page) => row(page, words.standing(page) || t('handbook.notice.blank')));
   }
   return pages

@@ -32,7 +32,7 @@ export function useHandbookWords() {
         record.achievedOn && dayAndTime(day(record.achievedOn), record.birthTime, format),
         coded('result', record.result),
         record.stoolColour && t('handbook.stoolNumber', { number: record.stoolColour }),
-        figures(record),
+        ...figures(record),
       ),
   };
 }

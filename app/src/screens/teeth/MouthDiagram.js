@@ -9,7 +9,7 @@ import { ToothShape } from './ToothShape.js';
 
 // The drawing's own units are points on the narrowest phone. Its origin is the mouth's centre.
 const [WIDTH, HEIGHT] = [272, 404];
-const GUM = 'M-110-37C-110-122-68-177 0-177S110-122 110-37';
+const GUM = 'M-110-35C-110-122-64-177 0-177S110-122 110-35';
 const UPPER_LEFT = {
   A: { x: 22, y: -175, turn: 12 },
   B: { x: 62, y: -155, turn: 40 },

@@ -1,4 +1,4 @@
-// `npm run dev`: the API, a mail inbox and the app in the browser, until Ctrl-C.
+// `npm run dev`: the API, a mail inbox, a print partner and the app in the browser, until Ctrl-C.
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { listen } from '@hibinoki/server/src/http/listen.js';
@@ -9,7 +9,7 @@ import { DATABASE_URL, createDatabaseIfMissing } from './database.js';
 import { runExpo } from './runExpo.js';
 import { startLocalStack } from './startLocalStack.js';
 
-const DEFAULT_PORTS = { APP_PORT: 8081, PORT: 3000, INBOX_PORT: 8025 };
+const DEFAULT_PORTS = { APP_PORT: 8081, PORT: 3000, INBOX_PORT: 8025, PARTNER_PORT: 8026 };
 
 async function freePort(setting) {
   const port = Number(process.env[setting] ?? DEFAULT_PORTS[setting]);
@@ -24,7 +24,11 @@ async function freePort(setting) {
 
 async function run() {
   const appPort = await freePort('APP_PORT');
-  const ports = { api: await freePort('PORT'), inbox: await freePort('INBOX_PORT') };
+  const ports = {
+    api: await freePort('PORT'),
+    inbox: await freePort('INBOX_PORT'),
+    partner: await freePort('PARTNER_PORT'),
+  };
   await createDatabaseIfMissing(DATABASE_URL);
   const stack = await startLocalStack({
     databaseUrl: DATABASE_URL,
@@ -41,9 +45,10 @@ async function run() {
   console.log(`
 Hibinoki is running. Each browser tab is a phone of its own; Ctrl-C stops everything.
 
-  App         http://localhost:${appPort}   (the first load takes a minute)
-  Mail inbox  ${stack.inbox.url}
-  API         ${stack.url}
+  App            http://localhost:${appPort}   (the first load takes a minute)
+  Mail inbox     ${stack.inbox.url}
+  Print partner  ${stack.partner.url}
+  API            ${stack.url}
 
   Sample logins  ${logins.join('  ')}
   Password       ${SAMPLE_PASSWORD}

@@ -119,11 +119,11 @@ const SCENES = {
   ],
 };
 
-/** A JPEG of one of SCENES, large enough to print. */
-export const drawPicture = (scene) =>
+/** A JPEG of one of SCENES, by default just large enough to print. */
+export const drawPicture = (scene, { width = 1600 } = {}) =>
   sharp(
     Buffer.from(
-      `<svg viewBox="0 0 400 300" width="1600" height="1200">${SCENES[scene].join('')}</svg>`,
+      `<svg viewBox="0 0 400 300" width="${width}" height="${width * 0.75}">${SCENES[scene].join('')}</svg>`,
     ),
   )
     .jpeg({ quality: 92 })

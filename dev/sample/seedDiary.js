@@ -40,6 +40,15 @@ const ENTRIES = [
     text: '保育園の発表会。家ではあんなに練習していたのに、本番はずっとこちらに手を振っていました。',
   },
   {
+    daysAgo: 15,
+    by: 'grandmother',
+    about: 'brother',
+    scenes: ['autumn'],
+    // Too small for a photobook.
+    width: 800,
+    text: 'お友だちが送ってくれた、そうたとどんぐりを拾った公園の写真です。',
+  },
+  {
     daysAgo: 9,
     by: 'mother',
     text: 'はじめて5時間続けて寝てくれました。心配で、こちらが何度も起きてしまいました。',
@@ -65,8 +74,9 @@ const ENTRIES = [
 ];
 
 export async function seedDiary(sample) {
-  for (const { by, about = 'baby', text, scenes = [], comments = {}, ...when } of ENTRIES) {
-    const upload = async (scene) => sample[by].addPhoto(sample.family, await drawPicture(scene));
+  for (const { by, about = 'baby', text, scenes = [], width, comments = {}, ...when } of ENTRIES) {
+    const upload = async (scene) =>
+      sample[by].addPhoto(sample.family, await drawPicture(scene, { width }));
     const entry = await sample[by].create('/entries', {
       childId: sample[about].id,
       date: plusDays(plusMonths(sample.today, -(when.monthsAgo ?? 0)), -(when.daysAgo ?? 0)),

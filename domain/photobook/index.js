@@ -1,1 +1,2 @@
-export {};
+export * from './book.js';
+export * from './orderStatus.js';

@@ -7,6 +7,7 @@ import { accountRoutes } from './accounts/routes.js';
 import { familyRoutes } from './families/routes.js';
 import { answerErrors } from './http/answerErrors.js';
 import { logRequests } from './http/logRequests.js';
+import { orderRoutes } from './orders/routes.js';
 import { photoRoutes } from './photos/routes.js';
 import { recordRoutes } from './records/routes.js';
 import { reminderRoutes } from './reminders/index.js';
@@ -19,9 +20,13 @@ const FEATURES = [
   familyRoutes,
   photoRoutes,
   shareRoutes,
+  orderRoutes,
   reminderRoutes,
   supportRoutes,
 ];
+
+// A callback's signature covers the bytes that were sent, which parsing would lose.
+const keepRawBody = (request, _response, bytes) => (request.rawBody = bytes);
 
 export function createApp(context) {
   const app = express();
@@ -33,7 +38,7 @@ export function createApp(context) {
   // Any origin may call: access comes from a bearer token, never from a cookie.
   app.use(cors({ maxAge: 7200, exposedHeaders: ['Retry-After'] }));
   app.use(compression());
-  app.use(express.json({ limit: '256kb' }));
+  app.use(express.json({ limit: '256kb', verify: keepRawBody }));
   app.use((_request, response, next) => {
     response.set('Cache-Control', 'no-store');
     next();

@@ -4,6 +4,7 @@ import { openDatabase } from './database/openDatabase.js';
 import { listen } from './http/listen.js';
 import { startJobs } from './jobs/startJobs.js';
 import { createMailer } from './mail/createMailer.js';
+import { createPrintPartner } from './orders/createPrintPartner.js';
 import { openPhotoFiles } from './photos/openPhotoFiles.js';
 import { removeUnusedPhotos } from './photos/removeUnusedPhotos.js';
 import { reminderJobs } from './reminders/index.js';
@@ -17,7 +18,9 @@ export async function startServer({ settings, log, now = systemClock, jobs = JOB
   const photoFiles = await openPhotoFiles(settings.MEDIA_DIR);
   await migrate(settings.DATABASE_URL, log);
   const db = openDatabase(settings.DATABASE_URL, log);
-  const context = { settings, log, now, db, photoFiles, mailer: createMailer(settings) };
+  const mailer = createMailer(settings);
+  const printPartner = createPrintPartner(settings);
+  const context = { settings, log, now, db, photoFiles, mailer, printPartner };
   const http = await listen(createApp(context), { port: settings.PORT, host: settings.HOST });
   const worker = await startJobs(jobs, context);
 

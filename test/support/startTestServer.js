@@ -16,7 +16,7 @@ export async function createTestDatabase() {
   return { url, drop: () => administer(url, (name) => `DROP DATABASE ${name} WITH (FORCE)`) };
 }
 
-/** The real server with a database, a media folder, an inbox, a clock and a log of its own. */
+/** The real server with its own database, media folder, inbox, print partner, clock and log. */
 export async function startTestServer() {
   const database = await createTestDatabase();
   const mediaDir = await mkdtemp(join(tmpdir(), 'hibinoki-media-'));

@@ -1,16 +1,15 @@
 import { owner } from '../records/permissions.js';
 
-/** An order's way once the print partner has it. Before that it is a 'draft'. */
-export const ORDER_STEPS = ['submitted', 'paid', 'printing', 'shipped'];
+// An order is a 'draft' until the print partner has confirmed it.
+const STEPS = ['draft', 'submitted', 'paid', 'printing', 'shipped'];
 
 export const awaitsPayment = ({ status }) => ['draft', 'submitted'].includes(status);
 export const hasOrderEnded = ({ status }) => ['shipped', 'cancelled'].includes(status);
-export const hasOrderReached = ({ status }, step) =>
-  ORDER_STEPS.indexOf(status) >= ORDER_STEPS.indexOf(step);
 
 /** Reports can come twice or out of turn, so an order only ever moves forward. */
 export const movesOrderOn = (order, reported) =>
-  !hasOrderEnded(order) && (reported === 'cancelled' || !hasOrderReached(order, reported));
+  !hasOrderEnded(order) &&
+  (reported === 'cancelled' || STEPS.indexOf(reported) > STEPS.indexOf(order.status));
 
 export const isOrderer = ({ userId }, order) => order.userId === userId;
 

@@ -1,1 +1,79 @@
-export default {};
+export default {
+  photobook: {
+    title: 'Photobook',
+    pitch: 'Your diary, in print',
+    facts: {
+      size: '15×15 cm',
+      pages: '{{pages}} pages',
+      binding: 'Lies flat',
+      paper: 'Matte paper',
+      print: 'Six-colour print',
+    },
+    price: '{{amount, currency}}',
+    priceTerms: 'a book, including tax and shipping',
+    total: '{{amount, currency}}, including tax and shipping',
+    noPrice: {
+      failed: 'The price could not be loaded.',
+      offline: 'The price and checkout need a connection. You can choose photos now.',
+      noPartner: 'Ordering is not available. You can still choose photos and see a preview.',
+    },
+    obstacles: { offline: 'Needs a connection', noPartner: 'Ordering is not available' },
+    begin: 'Choose photos',
+    resume: 'Continue ({{picked}} of {{pages}} photos)',
+    howToPick: 'Tap photos in the order of the pages. Tap one again to take it out.',
+    photoFrom: 'Photo from {{date}}',
+    page: 'Page {{number}}',
+    tooSmall: 'Too small',
+    refusals: {
+      tooSmall:
+        'This photo would blur in print. It needs {{shortSide}} pixels or more on its short side.',
+      bookFull: 'All {{pages}} pages are filled. Take a photo out to make room for this one.',
+    },
+    missing: '{{pages}} photos are required. Choose {{missing}} more.',
+    full: 'All {{pages}} photos are chosen.',
+    noPhotos: 'No photos yet',
+    noPhotosHint: 'Photos from your diary appear here. With {{pages}} of them you can make a book.',
+    preview: 'Preview',
+    howToArrange: 'Photos are printed square, as shown here. Tap a page to move it or take it out.',
+    swapWith: 'Tap another page to swap it with page {{number}}.',
+    takeOut: 'Take out',
+    checkOut: 'Go to checkout',
+  },
+  orders: {
+    title: 'Orders',
+    one: 'Order',
+    empty: 'No orders yet',
+    emptyHint: 'Each order’s status shows here.',
+    number: 'Order number',
+    pages: 'Pages',
+    status: {
+      draft: 'Not placed yet',
+      submitted: 'Awaiting payment',
+      paid: 'Paid',
+      printing: 'Printing',
+      shipped: 'Shipped',
+      cancelled: 'Cancelled',
+    },
+    outlook: {
+      draft:
+        'The print shop has not confirmed this order, and nothing has been charged. Go to checkout to try again.',
+      submitted: 'Enter your address and pay on the print shop’s page.',
+      notMine: 'Only {{name}} can pay for this order.',
+      paid: 'Thank you. Printing starts next.',
+      printing: 'The book is being printed and bound.',
+      shipped: 'The book has been sent to the address given at checkout.',
+      cancelled: 'This book will not be printed.',
+    },
+    deletion: {
+      title: 'Delete this order',
+      question: 'Delete this order?',
+      message: 'Its photos stay in the diary.',
+    },
+  },
+  errors: {
+    pageGone: 'One of these photos is no longer in the diary. Please choose the photos again.',
+    partnerAway:
+      'The print shop is not answering. Nothing has been charged. Please try again later.',
+    noPartner: 'Ordering is not available.',
+  },
+};

@@ -1,1 +1,79 @@
-export default {};
+export default {
+  photobook: {
+    title: 'フォトブック',
+    pitch: '日記の写真を一冊の本に',
+    facts: {
+      size: '15×15cm',
+      pages: '{{pages}}ページ',
+      binding: '平らに開く製本',
+      paper: 'マット紙',
+      print: '6色印刷',
+    },
+    price: '{{amount, currency}}',
+    priceTerms: '1冊・税込・送料込み',
+    total: '{{amount, currency}}（税込・送料込み）',
+    noPrice: {
+      failed: '価格を読み込めませんでした。',
+      offline: '価格の表示と注文には、インターネット接続が必要です。写真は今すぐ選べます。',
+      noPartner: '現在、注文はできません。写真選びとプレビューはお使いいただけます。',
+    },
+    obstacles: { offline: 'インターネット接続が必要です', noPartner: '現在、注文はできません' },
+    begin: '写真を選ぶ',
+    resume: '続きから（{{picked}} / {{pages}}枚）',
+    howToPick: '載せたい順に写真をタップしてください。もう一度タップすると外せます。',
+    photoFrom: '{{date}}の写真',
+    page: '{{number}}ページ目',
+    tooSmall: 'サイズ不足',
+    refusals: {
+      tooSmall:
+        'この写真は小さいため、印刷するとぼやけてしまいます。短い辺が{{shortSide}}ピクセル以上必要です。',
+      bookFull: 'すでに{{pages}}枚選んでいます。入れ替えるときは、先に1枚外してください。',
+    },
+    missing: '{{pages}}枚必要です（あと{{missing}}枚）',
+    full: '{{pages}}枚そろいました',
+    noPhotos: 'まだ写真がありません',
+    noPhotosHint: '日記の写真がここに並びます。{{pages}}枚たまると、本にできます。',
+    preview: 'プレビュー',
+    howToArrange: '正方形で印刷されます。ページをタップすると入れ替えられます。',
+    swapWith: '{{number}}ページ目と入れ替えるページを選んでください',
+    takeOut: '外す',
+    checkOut: 'お支払いへ進む',
+  },
+  orders: {
+    title: '注文の履歴',
+    one: '注文の内容',
+    empty: 'まだ注文はありません',
+    emptyHint: '注文の状況はここに表示されます。',
+    number: '注文番号',
+    pages: 'ページ',
+    status: {
+      draft: '注文未完了',
+      submitted: 'お支払い待ち',
+      paid: 'お支払い済み',
+      printing: '印刷中',
+      shipped: '発送済み',
+      cancelled: 'キャンセル済み',
+    },
+    outlook: {
+      draft:
+        '印刷会社での受付を確認できていません。料金はかかっていません。「お支払いへ進む」から、もう一度お試しください。',
+      submitted: '印刷会社のページで、お届け先の入力とお支払いをお願いします。',
+      notMine: 'お支払いができるのは、注文した{{name}}だけです。',
+      paid: 'ありがとうございます。このあと印刷に進みます。',
+      printing: 'ただいま印刷・製本しています。',
+      shipped: 'ご指定のお届け先へ発送しました。',
+      cancelled: 'このフォトブックは印刷されません。',
+    },
+    deletion: {
+      title: 'この注文を削除',
+      question: 'この注文を削除しますか？',
+      message: '写真は日記に残ります。',
+    },
+  },
+  errors: {
+    pageGone: '日記から削除された写真が含まれています。写真を選び直してください。',
+    partnerAway:
+      '印刷会社につながりません。料金はかかっていません。しばらくしてからお試しください。',
+    noPartner: '現在、注文はできません。',
+  },
+};

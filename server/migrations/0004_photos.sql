@@ -6,7 +6,10 @@ CREATE TABLE media (
   height integer NOT NULL CHECK (height > 0),
   created_at timestamptz NOT NULL,
   version bigint NOT NULL,
+  -- By this, deleting an account finds the person's photos.
+  uploader_id uuid,
   -- When the clean-up job first found that no record names it.
   unused_since timestamptz
 );
 CREATE INDEX ON media (family_id);
+CREATE INDEX ON media (uploader_id);

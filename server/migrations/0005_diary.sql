@@ -14,6 +14,7 @@ CREATE TABLE entries (
   UNIQUE (family_id, child_id, id),
   FOREIGN KEY (family_id, child_id) REFERENCES children (family_id, id) ON DELETE CASCADE
 );
+CREATE INDEX ON entries (author_id);
 
 CREATE TABLE comments (
   id uuid PRIMARY KEY,
@@ -30,6 +31,7 @@ CREATE TABLE comments (
     ON DELETE CASCADE
 );
 CREATE INDEX ON comments (entry_id);
+CREATE INDEX ON comments (author_id);
 
 CREATE TABLE shares (
   id uuid PRIMARY KEY,

@@ -10,9 +10,3 @@ CREATE TABLE reminder_mails (
   planned_on date NOT NULL,
   PRIMARY KEY (child_id, planned_on, user_id)
 );
-
--- By these, deleting an account finds the person's diary.
-ALTER TABLE media ADD COLUMN uploader_id uuid;
-CREATE INDEX ON media (uploader_id);
-CREATE INDEX ON entries (author_id);
-CREATE INDEX ON comments (author_id);

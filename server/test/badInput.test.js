@@ -1,32 +1,15 @@
 // Spoils each route's good request from the access table in generated ways.
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
 import { after, test } from 'node:test';
 import { definitions } from '@hibinoki/domain';
 import fc from 'fast-check';
-import { apiClient, joinFamily, newFamily, newPerson } from '../../test/support/people.js';
 import { startTestServer } from '../../test/support/startTestServer.js';
-
-const CALLERS = ['owner', 'author', 'member', 'outsider', 'nobody'];
-const table = {};
-for (const file of readdirSync(new URL('access', import.meta.url))) {
-  Object.assign(table, (await import(`./access/${file}`)).default);
-}
+import { CALLERS, newScene, table } from './routeTable.js';
 
 const RUNS = Number(process.env.BAD_INPUT_RUNS ?? 25);
 
 const server = await startTestServer();
 after(server.close);
-
-async function newScene() {
-  const [ours, theirs, author] = await Promise.all([
-    newFamily(server.url),
-    newFamily(server.url),
-    newPerson(server.url),
-  ]);
-  await joinFamily(author, { ...ours, relation: 'grandmother' });
-  return { ...ours, server, author, outsider: theirs.owner, nobody: apiClient(server.url) };
-}
 
 const AWKWARD = [
   ...['', ' ', '\0', 'a\uD800', '𠮷'.repeat(6000), '__proto__', 'constructor', "'; --", '../..'],
@@ -86,7 +69,7 @@ function spoil(route, [path, body, headers], { place, which, value }) {
 
 for (const [seed, [route, { statuses, request }]] of Object.entries(table).entries()) {
   test(`bad input never makes ${route} fail`, async () => {
-    const scene = await newScene();
+    const scene = await newScene(server);
     const caller = scene[CALLERS[Math.max(0, statuses.indexOf(200))]];
     const good = await request(scene, caller);
     for (const how of fc.sample(spoiling, { seed, numRuns: RUNS })) {

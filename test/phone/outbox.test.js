@@ -206,3 +206,19 @@ test('signing out leaves nothing of the account on the phone', async (t) => {
   const { storage, secrets, databases } = phone.device;
   assert.deepEqual([storage.items.size, secrets.items.size, databases.files.size], [0, 0, 0]);
 });
+
+test('someone who leaves a family with no child leaves its other phones too', async (t) => {
+  const { owner, member, family, child } = await setUp(t);
+  const phone = await nodePhone(t, backend.url, owner);
+  await owner.delete(`/children/${child.id}`);
+  await member.delete(`/families/${family.id}/members/${member.user.id}`);
+  await phone.sync();
+  const left = [
+    ...(await phone.list({ type: 'member' })),
+    ...(await phone.list({ type: 'child' })),
+  ];
+  assert.deepEqual(
+    left.map(({ userId }) => userId),
+    [owner.user.id],
+  );
+});

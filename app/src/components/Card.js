@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACE.sm,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   list: { paddingVertical: SPACE.xs, gap: 0 },
   titledList: { paddingTop: SPACE.lg },
   slice: { paddingHorizontal: SPACE.lg },

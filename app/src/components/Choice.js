@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACE.xs,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
 });

@@ -11,6 +11,7 @@ import { growthScreens } from './growth/index.js';
 import { handbookScreens } from './handbook/index.js';
 import { HealthScreen } from './health/HealthScreen.js';
 import { HomeScreen } from './home/HomeScreen.js';
+import { moreScreens } from './more/index.js';
 import { MoreScreen } from './more/MoreScreen.js';
 import { photobookScreens } from './photobook/index.js';
 import { reminderScreens } from './reminders/index.js';
@@ -29,6 +30,7 @@ const FEATURES = [
   familyScreens,
   growthScreens,
   handbookScreens,
+  moreScreens,
   photoScreens,
   photobookScreens,
   reminderScreens,

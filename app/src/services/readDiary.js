@@ -18,7 +18,7 @@ const UNDER_ENTRIES = `
 // CROSS JOIN makes SQLite start from the few that are unseen.
 const UNSEEN = `
   SELECT body FROM unseen u CROSS JOIN confirmed c ON c.id = u.id
-  WHERE family_id = ? ORDER BY version DESC`;
+  WHERE family_id = ? AND body IS NOT NULL ORDER BY version DESC`;
 
 async function readEntries(records, { familyId, childId = null, month, ids, limit = -1 }) {
   const lastDate = month ? `${month}-31` : '9999';

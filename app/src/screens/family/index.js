@@ -1,4 +1,3 @@
-import { moreScreens } from '../more/index.js';
 import { BirthScreen } from './BirthScreen.js';
 import { ChildEditorScreen } from './ChildEditorScreen.js';
 import { CreateFamilyScreen } from './CreateFamilyScreen.js';
@@ -16,9 +15,8 @@ export { NoChildScreen } from './NoChildScreen.js';
 export { useInviteNotices } from './useInviteNotices.js';
 
 export const familyScreens = {
-  inTabs: { ...moreScreens.inTabs, FamilySettings: FamilySettingsScreen, Invite: InviteScreen },
+  inTabs: { FamilySettings: FamilySettingsScreen, Invite: InviteScreen },
   full: {
-    ...moreScreens.full,
     Birth: BirthScreen,
     ChildEditor: ChildEditorScreen,
     CreateFamily: CreateFamilyScreen,

@@ -12,7 +12,8 @@ const CONDITIONS = {
 
 const HAVING = 'SELECT body FROM records WHERE type = ? AND body ->> ? = ?';
 const CURSOR = 'SELECT cursor FROM cursors WHERE child_id = ?';
-const DELETED_CHILDREN = "SELECT id FROM confirmed WHERE type = 'child' AND body IS NULL";
+const ROSTER =
+  "SELECT type, id, version, body IS NULL AS isDeleted FROM confirmed WHERE type IN ('member', 'child')";
 const UNLISTED = `
   SELECT id || '@' || version AS state FROM confirmed
   WHERE is_listed = 0 AND family_id = ? AND (child_id = ? OR child_id IS NULL)`;
@@ -61,7 +62,7 @@ export function createReader(sql) {
     sleepsAround,
     get: async (type, id) => (await find(type, id))?.record ?? null,
     having: async (type, key, value) => bodies(await select(HAVING, [type, key, value])),
-    deletedChildIds: async () => (await select(DELETED_CHILDREN)).map(({ id }) => id),
+    roster: () => select(ROSTER),
     unlisted: async ({ familyId, id }) =>
       (await select(UNLISTED, [familyId, id])).map(({ state }) => state),
     cursorOf: async (childId) => (await select(CURSOR, [childId]))[0]?.cursor,

@@ -35,7 +35,10 @@ export async function openLocalCopy({ databases, userId, outbox }) {
       queue(() => (isErased ? Promise.reject(new Error('Erased')) : job(...details)));
 
   function announce(changes) {
-    const types = new Set(changes.map(({ type }) => type));
+    const tookAllWithIt = changes.some(({ type, deleted }) => type === 'child' && deleted);
+    const types = new Set(
+      tookAllWithIt ? Object.keys(definitions) : changes.map(({ type }) => type),
+    );
     if (types.size > 0) for (const listener of listeners) listener(types);
   }
 

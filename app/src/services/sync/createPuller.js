@@ -4,6 +4,20 @@ import pLimit from 'p-limit';
 // Each of these can mean that the server was restored from a backup, and so went back in time.
 const GONE_BACK = ['staleCursor', 'notFound'];
 
+/** Who has gone, which a family with no child has no list to tell, and where a deleted child is back. */
+function compareRoster(roster, families) {
+  const people = families.flatMap(({ members, children }) => [...members, ...children]);
+  const present = ({ id }) => people.find((person) => person.id === id);
+  return {
+    departures: roster
+      .filter((known) => !known.isDeleted && !present(known))
+      .map(({ type, id, version }) => deletedChange(type, id, version + 1)),
+    revivedIn: roster
+      .filter(({ type, isDeleted }) => type === 'child' && isDeleted)
+      .flatMap((known) => present(known)?.familyId ?? []),
+  };
+}
+
 /** Brings the server's state into the local copy. `onFamilies` hears which are still ours. */
 export function createPuller({ api, localCopy, connection, onFamilies }) {
   // In turn, or an answer from before joining a family could arrive last and drop that family.
@@ -12,13 +26,13 @@ export function createPuller({ api, localCopy, connection, onFamilies }) {
   /** `distrusted` are the ids of families whose records must be fetched afresh. */
   const pullFamilies = (...distrusted) =>
     inTurn(async () => {
-      const deletedIds = await localCopy.read((records) => records.deletedChildIds());
+      // Read first: someone whom a poll brings meanwhile may rightly be missing from the answer.
+      const roster = await localCopy.read((records) => records.roster());
       const me = await api('get', '/me');
-      const revived = me.families.filter(({ children }) =>
-        children.some(({ id }) => deletedIds.includes(id)),
-      );
-      const afresh = [...distrusted, ...revived.map(({ id }) => id)];
-      await onFamilies(me.families, await localCopy.storeFamilies(me.families, afresh));
+      const { departures, revivedIn } = compareRoster(roster, me.families);
+      if (departures.length > 0) await localCopy.storeChanges(departures);
+      const outcome = await localCopy.storeFamilies(me.families, [...distrusted, ...revivedIn]);
+      await onFamilies(me.families, outcome);
       return me;
     });
 

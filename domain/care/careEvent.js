@@ -4,11 +4,12 @@ import { OWN_RECORD, anyMember } from '../records/permissions.js';
 import { NURSING_LIMITS, SIDES } from './nursing.js';
 import { isOpenSleep, settleSleeps, withEditedEnd, withStop, withoutStop } from './sleep.js';
 
-export const CARE_TYPES = ['feed', 'diaper', 'sleep', 'bath', 'temp'];
+export const CARE_TYPES = ['feed', 'diaper', 'sleep', 'bath', 'temp', 'medicine'];
 export const FEED_KINDS = ['breast', 'formula', 'expressed', 'solids'];
 export const DIAPER_KINDS = ['wet', 'dirty', 'both'];
 export const AMOUNT_LIMITS = { min: 0, max: 400 };
 export const TEMPERATURE_LIMITS = { min: 34, max: 42, places: 1 };
+export const MEDICINE_NAME_LIMITS = { max: 100 };
 export const NOTE_LIMITS = { max: 1000 };
 
 const END_OF_TIME = '9999';
@@ -17,6 +18,7 @@ const amount = field.optional(field.wholeNumber(AMOUNT_LIMITS));
 const secondsNursed = field.optional(field.wholeNumber({ min: 0, max: NURSING_LIMITS.max * 60 }));
 const temperature = field.decimal(TEMPERATURE_LIMITS);
 
+export const medicineName = field.line(MEDICINE_NAME_LIMITS.max);
 export const typedAmount = field.typedNumber(amount, ['ml', 'cc', 'ミリ']);
 export const typedTemperature = field.typedNumber(temperature, ['°c', '°', 'c', '度']);
 
@@ -32,6 +34,7 @@ export const careEventInput = field.object({
   timingSince: field.optional(field.instant),
   diaperKind: field.optional(field.oneOf(DIAPER_KINDS)),
   tempC: field.optional(temperature),
+  medicineName: field.optional(medicineName),
   note: field.optional(field.prose(NOTE_LIMITS.max)),
 });
 
@@ -39,6 +42,7 @@ const OWN_FIELDS = {
   feed: ['amountMl', 'feedKind', 'side', 'leftSeconds', 'rightSeconds', 'timingSince'],
   diaper: ['diaperKind'],
   temp: ['tempC'],
+  medicine: ['medicineName'],
 };
 
 function faults(event) {
@@ -48,6 +52,7 @@ function faults(event) {
   return {
     endAt: event.endAt && !event.endInferred && event.endAt < event.startAt && 'endBeforeStart',
     tempC: event.type === 'temp' && event.tempC === null && 'required',
+    medicineName: event.type === 'medicine' && !event.medicineName && 'required',
     side: event.timingSince && !event.side && 'required',
     ...Object.fromEntries(misplaced.map((name) => [name, 'notApplicable'])),
   };

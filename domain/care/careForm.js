@@ -2,7 +2,13 @@
 import { z } from 'zod';
 import { field, refuseFaults } from '../input/index.js';
 import { dateIn, instantAt, timeIn } from '../time/index.js';
-import { CARE_TYPES, careEventInput, typedAmount, typedTemperature } from './careEvent.js';
+import {
+  CARE_TYPES,
+  careEventInput,
+  medicineName,
+  typedAmount,
+  typedTemperature,
+} from './careEvent.js';
 import { NURSING_LIMITS, SIDES, isTimerForgotten, minutesOn } from './nursing.js';
 
 const { diaperKind, feedKind, note } = careEventInput.shape;
@@ -17,6 +23,7 @@ const DETAILS = {
   feed: { feedKind, amountMl: typedAmount, leftMinutes: typedMinutes, rightMinutes: typedMinutes },
   diaper: { diaperKind },
   temp: { tempC: typedTemperature },
+  medicine: { medicineName },
 };
 
 export const careFormInput = z.discriminatedUnion(
@@ -48,6 +55,7 @@ export const toCareForm = (event, timeZone) => ({
   rightMinutes: String(minutesOn('right', event) ?? ''),
   diaperKind: event.diaperKind ?? null,
   tempC: event.tempC?.toFixed(1) ?? '',
+  medicineName: event.medicineName ?? '',
   note: event.note ?? '',
 });
 

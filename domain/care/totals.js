@@ -61,6 +61,10 @@ function totalsOf({ events, asleep }) {
 export const totalsByDay = (careEvents, range) =>
   sliceByDay(careEvents, range).map((day) => ({ date: day.date, ...totalsOf(day) }));
 
+/** The same totals from one instant up to another. */
+export const totalsBetween = (careEvents, from, to) =>
+  totalsOf(sliceCare(careEvents, [from, to])[0]);
+
 /** The same totals for each three hours of one date, each with the `time` at which it begins. */
 export function totalsByPartOfDay(careEvents, { date, timeZone }) {
   const edges = PARTS_OF_DAY.map((time) => instantAt(date, time, timeZone));

@@ -3,13 +3,19 @@
 import { isPhotoFor } from '../photos/media.js';
 import { definitions } from './definitions.js';
 
-const photosIn = (type, values) =>
+/** `{ name, purpose, key }` for each photo that these values name now. */
+export const photosIn = (type, values) =>
   Object.entries(definitions[type].photos ?? {}).flatMap(([name, purpose]) =>
     [values?.[name] ?? []].flat().map((key) => ({ name, purpose, key })),
   );
 
 export const TYPES_WITH_PHOTOS = Object.keys(definitions).filter(
   (type) => definitions[type].photos,
+);
+
+/** Their photos, such as an insurance card, stay on every phone for use with no signal. */
+export const TYPES_WITH_KEPT_PHOTOS = TYPES_WITH_PHOTOS.filter(
+  (type) => definitions[type].keepsPhotos,
 );
 
 /** The keys in a record, a write or a draft, with those that its history could bring back. */

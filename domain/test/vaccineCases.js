@@ -12,6 +12,7 @@ export const dosesFrom = (recorded) =>
       doseNo: Number(doseNo),
       plannedOn: state.match(/^plan (.+)/)?.[1] ?? null,
       plannedTime: null,
+      clinicId: null,
       doneOn: state.match(/^\d.+/)?.[0] ?? null,
       lot: null,
       skipped: state === 'skip',

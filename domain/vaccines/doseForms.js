@@ -2,6 +2,7 @@
 import { NAME_LIMITS } from '../accounts/index.js';
 import { field, refuseFaults } from '../input/index.js';
 import { changedFields } from '../records/history.js';
+import { clinicChoice } from '../visits/clinic.js';
 import { productsFor } from './choices.js';
 import { doseInput } from './doseInput.js';
 
@@ -9,7 +10,12 @@ const { doseNo, lot, plannedTime, vaccineCode } = doseInput.shape;
 const ticked = field.string.array().min(1, 'noneTicked');
 const byDoseKey = (value) => field.object({}).catchall(value);
 
-export const appointmentInput = field.object({ plannedOn: field.date, plannedTime, ticked });
+export const appointmentInput = field.object({
+  plannedOn: field.date,
+  plannedTime,
+  ...clinicChoice,
+  ticked,
+});
 
 export const givenDosesInput = field.object({
   doneOn: field.date,
@@ -28,7 +34,7 @@ export const customVaccineInput = field.object({
   doneOn: field.optional(field.date),
 });
 
-export const UNPLANNED = { plannedOn: null, plannedTime: null };
+export const UNPLANNED = { plannedOn: null, plannedTime: null, clinicId: null };
 export const NOT_GIVEN = { doneOn: null, lot: null };
 const EMPTY = { ...UNPLANNED, ...NOT_GIVEN, skipped: false };
 

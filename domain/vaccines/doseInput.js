@@ -12,6 +12,7 @@ export const doseInput = field.object({
   name: field.optional(field.line(NAME_LIMITS.max)),
   plannedOn: field.optional(field.date),
   plannedTime: field.optional(field.timeOfDay),
+  clinicId: field.optional(field.id),
   doneOn: field.optional(field.date),
   lot: field.optional(field.string.overwrite(toHalfWidth).pipe(field.line(LOT_LIMITS.max))),
   skipped: field.boolean.default(false),

@@ -15,7 +15,7 @@ export {
   pregnancyVaccine,
   vaccinationsOf,
 } from './overview.js';
-export { appointmentsOf, doseOf } from './recordedDoses.js';
+export { appointmentsOf, clinicIdOf, doseOf } from './recordedDoses.js';
 export { vaccineSchedule } from './vaccineSchedule.js';
 export * from './warnings.js';
 export * from './wording.js';

@@ -50,6 +50,10 @@ export function groupedBy(dateName, doses) {
   return dates.map((date) => ({ date, doses: doses.filter((dose) => dose[dateName] === date) }));
 }
 
+/** The clinic that these doses were booked at, if any names one. */
+export const clinicIdOf = (doses) =>
+  doses.map(({ record }) => record?.clinicId).find(Boolean) ?? null;
+
 /** Doses that are planned for one day and not yet given: `[{ date, time, doses }]`. */
 export function appointmentsOf(records) {
   const waiting = recordedDoses(records).filter(({ doneOn }) => !doneOn);

@@ -1,6 +1,7 @@
 import { defineRecord } from '../records/defineRecord.js';
 import { SHARED_RECORD } from '../records/permissions.js';
 import { dateIn } from '../time/index.js';
+import { settleClinicId } from '../visits/clinic.js';
 import { vaccineOf } from './catalogue.js';
 import { doseInput } from './doseInput.js';
 
@@ -23,5 +24,6 @@ export const dose = defineRecord({
   may: SHARED_RECORD,
   derive: (record) => ({ ...record, custom: record.custom || record.name !== null }),
   faults,
+  settle: settleClinicId,
   placeOf: ({ doneOn, plannedOn }) => ({ from: doneOn ?? plannedOn }),
 });

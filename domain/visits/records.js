@@ -1,1 +1,3 @@
-export {};
+export { clinic } from './clinic.js';
+export { healthProfile } from './healthProfile.js';
+export { visit } from './visit.js';

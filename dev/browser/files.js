@@ -40,6 +40,12 @@ export const files = {
     return uris.get(path);
   },
 
+  async download({ uri, headers, signal }) {
+    const reply = await fetch(uri, { headers, signal, cache: 'no-store' });
+    if (!reply.ok) throw new Error(`The download got a ${reply.status}`);
+    return URL.createObjectURL(await reply.blob());
+  },
+
   async upload(path, { fields, ...request }) {
     return post(photoForm(fields, await get(path, blobs)), request);
   },

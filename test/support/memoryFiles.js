@@ -19,6 +19,13 @@ export function memoryFiles() {
     removeFolder: (path) => removeUnder(uriOf(path)),
     clearCaches: () => removeUnder('file:///cache'),
 
+    async download({ uri, headers, signal }, name) {
+      const reply = await fetch(uri, { headers, signal });
+      if (!reply.ok) throw new Error(`The download got a ${reply.status}`);
+      disk.set(`file:///cache/${name}`, Buffer.from(await reply.arrayBuffer()));
+      return `file:///cache/${name}`;
+    },
+
     async upload(path, { uri, headers, fields, signal }) {
       const body = photoForm(fields, disk.get(uriOf(path)));
       const reply = await fetch(uri, { method: 'POST', headers, body, signal });

@@ -2,8 +2,10 @@ import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { SHARED_COPIES } from './sharing.js';
 
+const DOWNLOADS = 'Downloads';
+
 // The folders of the cache in which copies of photos are left.
-const COPIES = ['ImagePicker', 'ImageManipulator', SHARED_COPIES];
+const COPIES = ['ImagePicker', 'ImageManipulator', SHARED_COPIES, DOWNLOADS];
 
 const fileAt = (path) => new File(Paths.document, path);
 const erase = async (entry) => entry.exists && entry.delete();
@@ -19,6 +21,14 @@ export const files = {
   async keep(uri, path) {
     fileAt(path).parentDirectory.create({ intermediates: true, idempotent: true });
     await new File(uri).move(fileAt(path));
+  },
+
+  /** Fetches a file into the cache, and gives its uri. It rejects unless the reply is a success. */
+  async download({ uri, headers, signal }, name) {
+    const file = new File(Paths.cache, DOWNLOADS, name);
+    file.parentDirectory.create({ idempotent: true });
+    await File.downloadFileAsync(uri, file, { headers, signal, idempotent: true });
+    return file.uri;
   },
 
   async upload(path, { uri, headers, fields, signal, onProgress }) {

@@ -11,16 +11,19 @@ import { useLocalQuery } from './useRecords.js';
 export function usePhoto(key, { purpose, size }) {
   const { photos } = useAccount();
   const familyId = useFamily().family?.id;
-  const held = useStore(photos.held.store, ({ entries }) => entries.find((one) => one.key === key));
+  const itsEntry = ({ entries }) => entries.find((one) => one.key === key);
+  const held = useStore(photos.held.store, itsEntry);
+  const kept = useStore(photos.kept.store, itsEntry);
   const progress = useStore(photos.progress, (fractions) => fractions[key]);
-  const isHeld = Boolean(held);
+  const isOnPhone =
+    held?.purpose === purpose || (Boolean(kept) && isPhotoFor(kept, { familyId, purpose }));
 
   const { data: source } = useLocalQuery({
-    key: ['photo', key, { familyId, purpose, size, isHeld }],
+    key: ['photo', key, { familyId, purpose, size, isOnPhone }],
     types: ['media'],
     keepPrevious: true,
     async read(records) {
-      if (isHeld) return photos.heldSource(key);
+      if (isOnPhone) return photos.localSource(key);
       const isServed = isPhotoFor(await records.get('media', key), { familyId, purpose });
       return isServed ? photos.servedSource(key, size) : null;
     },

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { encodePhoto } from '../services/photos/encodePhoto.js';
@@ -12,15 +13,16 @@ const mutationKey = ['preparePhotos'];
 export const useIsPreparingPhotos = () => useIsMutating({ mutationKey }) > 0;
 
 /**
- * `pick('camera' | 'library')` adds up to `room` photos, calling `onAdd(key)` as each becomes safe
- * on the phone. `trouble` is the code of whatever went wrong with the last pick.
+ * `pick('camera' | 'library')` adds up to `room` photos to the field `name`, calling `onAdd(key)`
+ * as each becomes safe on the phone. `trouble` is the code of whatever went wrong with the last pick.
  */
-export function usePhotoPicker({ purpose, room, onAdd }) {
+export function usePhotoPicker({ name, purpose, room, onAdd }) {
   const { folder, photos } = useAccount();
   const { files, newId } = useDevice();
   const familyId = useFamily().family.id;
   const [trouble, setTrouble] = useState(null);
-  const form = `${familyId}/${purpose}`;
+  const route = useRoute();
+  const form = [familyId, route.name, route.params?.id, name].join('/');
 
   const { mutate: prepare, isPending } = useMutation({
     mutationKey,

@@ -47,7 +47,6 @@ export async function openAccount({ token, user, onExpired, ...shared }) {
   const photos = await openPhotos({
     ...parts,
     files,
-    folder: folder.folder('photos'),
     // A line that is too weak for a photo may still carry text, so it does not count as offline.
     api: createApi({ apiUrl, token, onOutcome: noteExpiry }),
   });
@@ -84,9 +83,10 @@ export async function openAccount({ token, user, onExpired, ...shared }) {
       sender.run();
     },
 
-    /** The local copy and cached photos always go: the server can fill them again. */
+    /** The local copy, the cards and cached photos always go: the server can fill them again. */
     async close({ keepUnsent }) {
       stop();
+      await photos.eraseKept();
       await localCopy.erase();
       if (!keepUnsent) await Promise.all([folder.erase(), photos.erase()]);
       await files.clearCaches();

@@ -24,6 +24,7 @@ export const PhotosField = ({ name, purpose, limits, ...frame }) => {
   const setKeys = (list) => field.onChange(limits.max > 1 ? list : (list[0] ?? null));
   const room = limits.max - keys.length;
   const { pick, isPreparing, trouble } = usePhotoPicker({
+    name,
     purpose,
     room,
     onAdd: (key) => setKeys([...asList(getValues(name)), key]),
@@ -33,7 +34,7 @@ export const PhotosField = ({ name, purpose, limits, ...frame }) => {
     <FieldFrame
       {...frame}
       limits={limits}
-      hint={t('photos.counter', { length: keys.length, ...limits })}
+      hint={limits.max > 1 ? t('photos.counter', { length: keys.length, ...limits }) : frame.hint}
       error={fieldState.error}
     >
       {(keys.length > 0 || isPreparing) && (

@@ -36,7 +36,10 @@ const ShareButton = ({ photoKey, purpose }) => {
   );
 };
 
-/** Opens with `{ keys, purpose, at }`. It is dark in either theme, as photos look best that way. */
+/**
+ * Opens with `{ keys, purpose, at, title? }`. It is dark in either theme, as photos look best that
+ * way. Only a diary photo can be handed to another app.
+ */
 export const PhotoViewerScreen = ({ route: { params } }) => {
   const { t } = useTranslation();
   const { keys, purpose } = params;
@@ -58,12 +61,14 @@ export const PhotoViewerScreen = ({ route: { params } }) => {
       <SafeAreaView style={styles.screen}>
         <ScreenHeader
           hidesSync
-          title={t('photos.numbered', { number: at + 1, total: keys.length })}
+          title={params.title ?? t('photos.numbered', { number: at + 1, total: keys.length })}
         />
         <PhotoPager ref={pager} {...{ keys, purpose }} openedAt={params.at} onTurn={setAt} />
         <View style={styles.actions}>
           {stepButton(at - 1, 'chevron-left', t('photos.previous'))}
-          <ShareButton key={keys[at]} photoKey={keys[at]} purpose={purpose} />
+          {purpose === 'diary' && (
+            <ShareButton key={keys[at]} photoKey={keys[at]} purpose={purpose} />
+          )}
           {stepButton(at + 1, 'chevron-right', t('photos.next'))}
         </View>
       </SafeAreaView>
@@ -78,6 +83,7 @@ const styles = StyleSheet.create({
     ...COLUMN,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     padding: SPACE.lg,
     gap: SPACE.sm,
   },

@@ -1,6 +1,7 @@
 import { photoKeysIn } from '@hibinoki/domain';
 import { createStore } from 'zustand/vanilla';
 import { openOutboxStore } from '../../stores/outboxStore.js';
+import { createKeeper, isAmong } from './createKeeper.js';
 import { createUploader } from './createUploader.js';
 
 const keysIn = (entries) => entries.flatMap(({ write }) => photoKeysIn(write.type, write.fields));
@@ -12,20 +13,32 @@ export function unsentPhotos(held, outboxEntries) {
 }
 
 /**
- * The photos that only this phone has. Each is `held` as `{ key, familyId, purpose }` from the
- * moment that it is picked, and gets its `record` once the server has a record that names it.
+ * The photos on this phone's disk, each as `{ key, familyId, purpose }`. One is `held` from the
+ * moment that it is picked until it is sent, and gets its `record` once the server has a record
+ * that names it. One is `kept` for as long as it must show with no signal. Both share one file.
  */
 export async function openPhotos({ api, files, userId, folder, drafts, ...account }) {
   const { outbox } = account;
-  const held = await openOutboxStore(folder);
+  const held = await openOutboxStore(folder.folder('photos'));
+  const kept = await openOutboxStore(folder.folder('keptPhotos'));
   const progress = createStore(() => ({}));
   // Relative, because an app update can move the documents folder.
   const directory = `photos/${userId}`;
   const pathOf = ({ key }) => `${directory}/${key}.photo`;
+  const servedSource = (key, size) => api.addressOf(`/media/${key}?size=${size}`);
 
   async function forget(photo) {
     await held.remove(photo);
-    await files.remove(pathOf(photo));
+    if (!isAmong(kept.all(), photo)) await files.remove(pathOf(photo));
+  }
+
+  async function unkeep(photo) {
+    if (!isAmong(held.all(), photo)) await files.remove(pathOf(photo));
+    await kept.remove(photo);
+  }
+
+  async function unkeepWhere(isUnwanted) {
+    for (const photo of kept.all().filter(isUnwanted)) await unkeep(photo);
   }
   const forgetWhere = (isUnwanted) => Promise.all(held.all().filter(isUnwanted).map(forget));
 
@@ -37,16 +50,23 @@ export async function openPhotos({ api, files, userId, folder, drafts, ...accoun
   await forgetWhere(({ key }) => !wanted.includes(key));
 
   const uploader = createUploader({ api, files, held, pathOf, forget, progress, ...account });
+  const keeper = createKeeper({ files, held, kept, pathOf, servedSource, unkeep, ...account });
   outbox.store.subscribe(uploader.run);
 
   return {
-    ...uploader,
     held,
+    kept,
     progress,
     forget,
-    forgetWhere,
-    heldSource: async (key) => ({ uri: await files.uriOf(pathOf({ key })) }),
-    servedSource: (key, size) => api.addressOf(`/media/${key}?size=${size}`),
+    servedSource,
+    localSource: async (key) => ({ uri: await files.uriOf(pathOf({ key })) }),
+    run: () => Promise.all([uploader.run(), keeper.run()]),
+    stop: () => [uploader, keeper].forEach((lane) => lane.stop()),
+
+    async forgetWhere(isUnwanted) {
+      await unkeepWhere(isUnwanted);
+      await forgetWhere(isUnwanted);
+    },
 
     /** Takes over the file at `uri`. */
     async hold(photo, uri) {
@@ -64,6 +84,9 @@ export async function openPhotos({ api, files, userId, folder, drafts, ...accoun
       await held.setRefusal(photo, null);
       uploader.run();
     },
+
+    /** After `stop`. It waits for a download under way, which could otherwise land afterwards. */
+    eraseKept: () => keeper.run().then(() => unkeepWhere(() => true)),
 
     // Each is forgotten first, so that a late reply finds none to release.
     erase: () => forgetWhere(() => true).then(() => files.removeFolder(directory)),

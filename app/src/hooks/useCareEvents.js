@@ -1,6 +1,6 @@
 import { instantsOfDates, summariseCare } from '@hibinoki/domain';
 import { useFamily } from './useFamily.js';
-import { useLocalQuery } from './useRecords.js';
+import { useLocalQuery, useRecords } from './useRecords.js';
 
 const types = ['careEvent'];
 
@@ -21,6 +21,12 @@ export function useCareEvents(dates) {
       return { range, events, ...summariseCare(events, range) };
     },
   });
+}
+
+/** The medicines that the open child was last given, newest first. */
+export function useRecentMedicines() {
+  const filter = { type: 'careEvent', parentId: useFamily().child.id, kind: 'medicine' };
+  return useRecords({ ...filter, newestFirst: true, limit: 30 }).data ?? [];
 }
 
 /** The open child's latest few events of each type, newest first, however long ago they were. */

@@ -14,11 +14,13 @@ export const useDraftValues = (type, placeId) =>
   useStore(useAccount().drafts.store, (drafts) => drafts[nameOf(type, placeId)]?.values);
 
 /**
- * A `useEditor` that writes one's own record, and keeps what is entered, photos included, on the
- * phone until then. It edits `record`, or makes a new one; `placeId` (a family, a child, an entry)
- * says which unfinished new record it takes up.
+ * A `useEditor` that writes a record, and keeps what is entered, photos included, on the phone
+ * until then. It edits `record`, or makes a new one; `placeId` (a family, a child, an entry)
+ * says which unfinished new record it takes up. `fieldsOf(input, seen)` gives what to send if that
+ * is not the whole form; it gets `seen` as that was when the draft began.
  */
-export function useDraftEditor({ type, record, placeId, schema, values }) {
+export function useDraftEditor({ type, record, placeId, schema, values, ...saving }) {
+  const { seen, fieldsOf = (input) => input, onSaved } = saving;
   const { drafts, write } = useAccount();
   const { newId } = useDevice();
   const familyId = useFamily().family.id;
@@ -27,8 +29,8 @@ export function useDraftEditor({ type, record, placeId, schema, values }) {
   // The target is kept with the draft, so an old draft collides with edits made since it began.
   const newTarget = () =>
     record
-      ? { type, op: 'update', id: record.id, baseVersion: record.version }
-      : { type, op: 'create', id: newId() };
+      ? { type, op: 'update', id: record.id, baseVersion: record.version, seen }
+      : { type, op: 'create', id: newId(), seen };
   const [restored, setRestored] = useState(() => drafts.store.getState()[name]);
   const [target, setTarget] = useState(() => restored?.target ?? newTarget());
   const [isKept, setIsKept] = useState(true);
@@ -39,9 +41,11 @@ export function useDraftEditor({ type, record, placeId, schema, values }) {
     schema,
     values: opening,
     async save(input) {
-      await write({ ...target, fields: { ...input, baseVersion: target.baseVersion } });
+      const fields = await fieldsOf(input, target.seen);
+      await write({ ...target, fields: { baseVersion: target.baseVersion, ...fields } });
       // The record is safe, so this is no failed save: a retry would write it again.
       await drafts.remove(name).catch(() => {});
+      onSaved?.();
     },
   });
   const { form } = editor;

@@ -74,6 +74,10 @@ export default {
     wokeUp: 'Woke up',
     endHint: 'Leave this empty if they are still asleep.',
     anyoneWakes: 'Anyone in the family can set the wake time.',
+    medicineHint:
+      'This is only a record. For how much and how often, follow the doctor or pharmacist.',
+    givenBefore: 'Given before',
+    lastGiven: 'Last given: {{medicine}}, {{when}}, by {{name}}',
     readOnly: 'Only {{name}}, who logged this, can edit it.',
     delete: 'Delete this record',
     deleteQuestion: 'Delete this record?',
@@ -118,10 +122,18 @@ export default {
         amountMl: 'Amount',
         diaperKind: 'Kind',
         tempC: 'Temperature',
+        medicineName: 'Name of the medicine',
         note: 'Note',
       },
       values: {
-        type: { feed: 'Feed', diaper: 'Diaper', sleep: 'Sleep', bath: 'Bath', temp: 'Temperature' },
+        type: {
+          feed: 'Feed',
+          diaper: 'Diaper',
+          sleep: 'Sleep',
+          bath: 'Bath',
+          temp: 'Temperature',
+          medicine: 'Medicine',
+        },
         feedKind: {
           breast: 'Breast',
           formula: 'Formula',

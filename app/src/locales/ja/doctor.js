@@ -1,1 +1,39 @@
-export default {};
+export default {
+  doctor: {
+    title: '先生に見せる',
+    summary: 'ここ数日の様子を1ページに',
+    latestReading: '最新 {{reading}}・{{ago}}',
+    span: '{{days}}日間',
+    language: 'このページの言語',
+    languageName: '日本語',
+    weight: '体重',
+    kg: '{{value}}kg',
+    addWeight: '体重を記録',
+    weighedOn: 'はかった日',
+    notes: 'アレルギーと持病',
+    prompts: {
+      allergies: '食べ物やお薬と、そのときの症状。なければ「なし」と書きます。',
+      conditions: '持病、これまでの大きな病気、続けているお薬など。',
+    },
+    addTemperature: '体温を記録',
+    medicines: '使ったお薬',
+    addMedicine: 'お薬を記録',
+    life: '食事・おしっこ・睡眠',
+    figures: { feed: '授乳・食事', diaper: 'おしっこ', sleep: '睡眠' },
+    changes: '交換{{count}}回',
+    lastDay: 'この24時間',
+    usual: 'ふだん',
+    todaySoFar: '今日（途中）',
+    usualBasis: '「ふだん」は、この期間の前2週間のうち、記録のある日の平均です。',
+    visits: '最近の受診',
+    vaccinations: '最近の予防接種',
+    noAdvice: 'ご家族の記録をまとめたものです。ひびのきは診断や受診の判断を行いません。',
+  },
+  records: {
+    healthProfile: {
+      name: 'アレルギー・持病・保険証類',
+      ops: { create: 'アレルギー・持病・保険証類' },
+      fields: { allergies: 'アレルギー', conditions: '持病・既往歴' },
+    },
+  },
+};

@@ -49,6 +49,7 @@ export function useCareWords() {
         ml(event.amountMl),
         word('diaperKind', event.diaperKind),
         celsius(event.tempC),
+        event.medicineName,
         event.endAt && format.duration(minutesBetween(event.startAt, event.endAt)),
         isOpenSleep(event) && t('care.asleep'),
       ),

@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ScreenFrame, ScreenScroll } from '../../components/index.js';
 import { SPACE } from '../../constants/theme.js';
-import { ClinicsTile } from '../clinics/index.js';
+import { ClinicsTile, HelpLinesCard } from '../clinics/index.js';
+import { DoctorLink } from '../doctor/index.js';
 import { GrowthTile } from '../growth/index.js';
 import { HandbookTile } from '../handbook/index.js';
 import { TeethTile } from '../teeth/index.js';
 import { VaccinationsTile } from '../vaccines/index.js';
 import { VisitsTile } from '../visits/index.js';
+import { ChildLine } from './ChildLine.js';
 
 /** The hub. Each feature gives one component that draws a HealthTile. */
 export const HealthScreen = () => {
@@ -15,6 +17,8 @@ export const HealthScreen = () => {
   return (
     <ScreenFrame isRoot title={t('tabs.Health')}>
       <ScreenScroll>
+        <ChildLine />
+        <DoctorLink />
         <View style={styles.tiles}>
           <VaccinationsTile />
           <VisitsTile />
@@ -23,6 +27,7 @@ export const HealthScreen = () => {
           <GrowthTile />
           <TeethTile />
         </View>
+        <HelpLinesCard />
       </ScreenScroll>
     </ScreenFrame>
   );

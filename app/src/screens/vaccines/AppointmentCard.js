@@ -1,11 +1,14 @@
+import { clinicIdOf } from '@hibinoki/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppButton, AppText, ButtonRow, Icon, Pill } from '../../components/index.js';
+import { AppButton, AppText, ButtonRow, Icon } from '../../components/index.js';
 import { SPACE } from '../../constants/theme.js';
+import { useClinics } from '../../hooks/useClinics.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useNextReminderOn } from '../../hooks/useReminders.js';
 import { useDoseWarnings } from '../../hooks/useVaccinations.js';
+import { CountdownPill } from '../health/CountdownPill.js';
 import { DosesCard } from './DosesCard.js';
 import { useVaccineWords } from './useVaccineWords.js';
 
@@ -14,6 +17,7 @@ export const AppointmentCard = ({ appointment }) => {
   const navigation = useNavigation();
   const words = useVaccineWords();
   const childId = useFamily().child.id;
+  const { clinicOf } = useClinics();
   const { date, time, doses } = appointment;
   const warnings = useDoseWarnings(doses, date);
   const remindsOn = useNextReminderOn(
@@ -26,7 +30,8 @@ export const AppointmentCard = ({ appointment }) => {
       testID="appointment"
       icon="calendar-check"
       title={words.when(appointment)}
-      aside={<Pill {...words.countdown(appointment)} />}
+      detail={clinicOf(clinicIdOf(doses))?.name}
+      aside={<CountdownPill daysAway={appointment.daysAway} />}
       doses={doses}
       warnings={warnings}
     >

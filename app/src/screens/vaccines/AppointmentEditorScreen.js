@@ -1,10 +1,18 @@
-import { UNPLANNED, appointmentInput, appointmentPosts, dosePosts } from '@hibinoki/domain';
+import {
+  UNPLANNED,
+  appointmentInput,
+  appointmentPosts,
+  clinicIdOf,
+  dosePosts,
+} from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
 import { Card, DateField, EditorScreen, TimeField } from '../../components/index.js';
+import { useClinicChoice } from '../../hooks/useClinics.js';
 import { useToday } from '../../hooks/useClock.js';
 import { useEditor } from '../../hooks/useEditor.js';
 import { useFieldWords } from '../../hooks/useFieldWords.js';
 import { useSaveDoses } from '../../hooks/useVaccinations.js';
+import { ClinicField } from '../clinics/index.js';
 import { DoseChecklist } from './DoseChecklist.js';
 import { useVaccineWords } from './useVaccineWords.js';
 
@@ -15,12 +23,19 @@ export const AppointmentEditorScreen = ({ route }) => {
   const field = useFieldWords('dose');
   const words = useVaccineWords();
   const save = useSaveDoses();
+  const withClinic = useClinicChoice();
   const { doses, date = null, time = null } = route.params;
   const isBooked = doses.some(({ plannedOn }) => plannedOn);
   const editor = useEditor({
     schema: appointmentInput,
-    values: { plannedOn: date, plannedTime: time, ticked: doses.map(({ key }) => key) },
-    save: (form) => save(appointmentPosts(doses, form)),
+    values: {
+      plannedOn: date,
+      plannedTime: time,
+      clinicId: clinicIdOf(doses),
+      newClinicName: '',
+      ticked: doses.map(({ key }) => key),
+    },
+    save: async (form) => save(appointmentPosts(doses, await withClinic(form))),
   });
   const deletion = isBooked && {
     title: t('vaccines.unplan'),
@@ -38,6 +53,7 @@ export const AppointmentEditorScreen = ({ route }) => {
       <Card>
         <DateField {...field('plannedOn')} min={today} />
         <TimeField {...field('plannedTime')} isOptional />
+        <ClinicField />
       </Card>
       <Card>
         <DoseChecklist

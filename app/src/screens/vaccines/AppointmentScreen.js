@@ -1,4 +1,4 @@
-import { VACCINE_ADVICE } from '@hibinoki/domain';
+import { VACCINE_ADVICE, clinicIdOf, dosesIn } from '@hibinoki/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -11,10 +11,11 @@ import {
 } from '../../components/index.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useVaccinations } from '../../hooks/useVaccinations.js';
+import { ClinicLink } from '../clinics/index.js';
+import { ChildLine } from '../health/ChildLine.js';
+import { Passage } from '../health/Passage.js';
 import { AppointmentCard } from './AppointmentCard.js';
-import { ChildLine } from './ChildLine.js';
 import { DoneCard } from './DoneList.js';
-import { Passage } from './Passage.js';
 import { useVaccineWords } from './useVaccineWords.js';
 
 const Day = ({ date, appointments, given }) => {
@@ -41,6 +42,7 @@ const Day = ({ date, appointments, given }) => {
       {done.map((day) => (
         <DoneCard key={day.date} {...day} />
       ))}
+      <ClinicLink id={clinicIdOf(dosesIn([...waiting, ...done]))} />
       <Card>
         {topics.map((topic) => (
           <Passage

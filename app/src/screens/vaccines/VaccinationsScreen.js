@@ -11,10 +11,10 @@ import {
 } from '../../components/index.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useVaccinations } from '../../hooks/useVaccinations.js';
+import { ChildLine } from '../health/ChildLine.js';
 import { PermissionBanner } from '../reminders/index.js';
 import { AddVaccineDialog } from './AddVaccineDialog.js';
 import { BeforeBirth } from './BeforeBirth.js';
-import { ChildLine } from './ChildLine.js';
 import { DoneList } from './DoneList.js';
 import { PendingList } from './PendingList.js';
 

@@ -12,7 +12,7 @@ import { AppText, Banner, Choice, ChoiceGroup, Pill } from '../../components/ind
 import { SPACE } from '../../constants/theme.js';
 import { useAttempt } from '../../hooks/useAttempt.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { Passage } from './Passage.js';
+import { Passage } from '../health/Passage.js';
 
 const TOPICS = [
   'schedule',

@@ -1,9 +1,9 @@
 import { takesPrompts } from '@hibinoki/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pill } from '../../components/index.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useVaccinations } from '../../hooks/useVaccinations.js';
+import { CountdownPill } from '../health/CountdownPill.js';
 import { useVaccineWords } from './useVaccineWords.js';
 
 /** For Home: the next appointment, or else the next thing to do. */
@@ -25,7 +25,7 @@ export function useVaccineNotices() {
     row(appointment.date, {
       title: t('vaccines.notice.booked', { date: words.day(appointment.date) }),
       detail: words.doses(appointment.doses),
-      aside: <Pill {...words.countdown(appointment)} />,
+      aside: <CountdownPill daysAway={appointment.daysAway} />,
       onPress: () => navigation.navigate('Appointment', { date: appointment.date }),
     });
   const toBook = ({ date, doses, isTimeToBook }) =>

@@ -19,12 +19,5 @@ export function useVaccineWords() {
       date > today ? t('vaccines.from', { date: day(date) }) : t('vaccines.fromNow'),
     products: (codes) =>
       codes.map((value) => ({ value, title: vaccineWords(value, 'product', i18n.language) })),
-
-    /** An appointment's Pill. */
-    countdown({ daysAway, isOverdue }) {
-      if (isOverdue) return { tone: 'red', text: t('vaccines.overdue') };
-      const named = [t('time.today'), t('vaccines.tomorrow')][daysAway];
-      return { tone: 'amber', text: named ?? t('vaccines.inDays', { count: daysAway }) };
-    },
   };
 }

@@ -20,6 +20,7 @@ import {
 } from '../../../components/index.js';
 import { SPACE } from '../../../constants/theme.js';
 import { useFieldWords } from '../../../hooks/useFieldWords.js';
+import { MedicineFields } from './MedicineFields.js';
 
 const NursingFields = () => {
   const { t } = useTranslation();
@@ -84,6 +85,7 @@ export const CareFields = ({ event }) => {
           limits={TEMPERATURE_LIMITS}
         />
       )}
+      {type === 'medicine' && <MedicineFields isNew={!event.id} />}
       <TextField {...field('note')} isOptional multiline limits={NOTE_LIMITS} />
     </Card>
   );

@@ -5,12 +5,14 @@ import { useToday } from '../../hooks/useClock.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useFormat } from '../../hooks/useFormat.js';
 
-/** Says whose vaccinations these are, on a phone that has more than one child. */
-export const ChildLine = () => {
-  const { child, families } = useFamily();
+/** Says whose records these are, the open child's unless given, on a phone with several children. */
+export const ChildLine = ({ childId }) => {
+  const { child: open, families } = useFamily();
   const format = useFormat();
   const today = useToday();
-  if (families.flatMap(({ children }) => children).length === 1) return null;
+  const all = families.flatMap(({ children }) => children);
+  const child = all.find(({ id }) => id === childId) ?? open;
+  if (all.length === 1) return null;
   return (
     <AppText variant="detail" bold style={styles.line}>
       {format.facts(child.name, format.age(child, today))}

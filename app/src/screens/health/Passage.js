@@ -11,8 +11,10 @@ export const Passage = ({ title, tone = 'blue', texts }) => {
       <AppText variant="detail" bold tone={tone} role="heading" aria-level={3}>
         {title}
       </AppText>
-      {paragraphs.map((paragraph) => (
-        <AppText key={paragraph}>{paragraph}</AppText>
+      {paragraphs.map((paragraph, at) => (
+        <AppText key={at} selectable>
+          {paragraph}
+        </AppText>
       ))}
     </View>
   );

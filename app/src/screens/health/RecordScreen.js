@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import {
+  DeleteButton,
+  HistoryLine,
+  RecordGate,
+  RoundButton,
+  ScreenFrame,
+  ScreenScroll,
+} from '../../components/index.js';
+import { usePermission } from '../../hooks/useWrites.js';
+import { useDeletion } from '../diary/useDeletion.js';
+
+const Details = ({ type, record, title, editor, editLabel, children }) => {
+  const navigation = useNavigation();
+  const may = usePermission(type);
+  const deletion = useDeletion(type, record);
+  const edit = () => navigation.navigate(editor, { id: record.id });
+
+  return (
+    <ScreenFrame
+      title={title}
+      action={
+        may('update', record) && <RoundButton icon="pencil" label={editLabel} onPress={edit} />
+      }
+    >
+      <ScreenScroll>
+        {children(record)}
+        <HistoryLine {...{ type, record }} />
+        {deletion && <DeleteButton {...deletion} onDeleted={() => navigation.goBack()} />}
+      </ScreenScroll>
+    </ScreenFrame>
+  );
+};
+
+/** `children(record)` over the record's history, with its `editor` and Delete for those who may. */
+export const RecordScreen = ({ type, id, ...details }) => {
+  const { t } = useTranslation();
+  const title = t(`records.${type}.name`);
+  return (
+    <RecordGate {...{ type, id, title }}>
+      {(record) => <Details {...{ type, record, title }} {...details} />}
+    </RecordGate>
+  );
+};

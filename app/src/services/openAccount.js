@@ -86,8 +86,8 @@ export async function openAccount({ token, user, onExpired, ...shared }) {
     /** The local copy, the cards and cached photos always go: the server can fill them again. */
     async close({ keepUnsent }) {
       stop();
-      await photos.eraseKept();
       await localCopy.erase();
+      await photos.eraseKept();
       if (!keepUnsent) await Promise.all([folder.erase(), photos.erase()]);
       await files.clearCaches();
     },

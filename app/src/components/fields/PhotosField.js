@@ -14,15 +14,16 @@ const SOURCE_ICONS = { library: 'image-multiple-outline', camera: 'camera-outlin
 
 const asList = (value) => [value ?? []].flat();
 
-/** Holds a list of at most `limits.max` photo keys or, when that is 1, one key or null. */
+/** Holds a list of at most `limits.max` photo keys or, when that is 1, the latest key or null. */
 export const PhotosField = ({ name, purpose, limits, ...frame }) => {
   const { t } = useTranslation();
   const { openSettings } = useDevice();
   const { getValues } = useFormContext();
   const { field, fieldState } = useController({ name });
   const keys = asList(field.value);
-  const setKeys = (list) => field.onChange(limits.max > 1 ? list : (list[0] ?? null));
-  const room = limits.max - keys.length;
+  const isList = limits.max > 1;
+  const setKeys = (list) => field.onChange(isList ? list : (list.at(-1) ?? null));
+  const room = isList ? limits.max - keys.length : 1;
   const { pick, isPreparing, trouble } = usePhotoPicker({
     name,
     purpose,
@@ -34,7 +35,7 @@ export const PhotosField = ({ name, purpose, limits, ...frame }) => {
     <FieldFrame
       {...frame}
       limits={limits}
-      hint={limits.max > 1 ? t('photos.counter', { length: keys.length, ...limits }) : frame.hint}
+      hint={isList ? t('photos.counter', { length: keys.length, ...limits }) : frame.hint}
       error={fieldState.error}
     >
       {(keys.length > 0 || isPreparing) && (

@@ -26,12 +26,13 @@ export default {
       },
       ambulance: { title: '{{phone}} Ambulance', detail: 'In an emergency in Japan' },
     },
+    editCards: 'Cards',
     cardsOf: '{{name}}’s cards',
     addCards: 'Add the insurance and subsidy certificates',
     cards: {
       insuranceCardKey: 'Insurance card',
-      eligibilityCardKey: 'Insurance (資格確認書)',
-      subsidyCardKey: 'Subsidy (医療証)',
+      eligibilityCardKey: '資格確認書 (insurance)',
+      subsidyCardKey: '医療証 (subsidy)',
     },
     cardAdvice:
       'Do not photograph a My Number card. The image is for reference only, so bring the original. It is kept on each family member’s phone.',

@@ -24,7 +24,7 @@ export default {
     changes_other: '{{count}} changes',
     lastDay: 'Last 24 hours',
     usual: 'Usual',
-    todaySoFar: 'Today so far',
+    todaySoFar: 'Today so\u00A0far',
     usualBasis:
       '“Usual” is the daily average of what was logged in the two weeks before these days.',
     visits: 'Recent visits',

@@ -24,6 +24,7 @@ export default {
       },
       ambulance: { title: '{{phone}} 救急車', detail: '緊急のとき' },
     },
+    editCards: '保険証類',
     cardsOf: '{{name}}の保険証類',
     addCards: '資格確認書・医療証の写真を追加',
     cards: {

@@ -23,7 +23,7 @@ export default {
     changes: '交換{{count}}回',
     lastDay: 'この24時間',
     usual: 'ふだん',
-    todaySoFar: '今日（途中）',
+    todaySoFar: '今日\nここまで',
     usualBasis: '「ふだん」は、この期間の前2週間のうち、記録のある日の平均です。',
     visits: '最近の受診',
     vaccinations: '最近の予防接種',

@@ -3,8 +3,8 @@ import { PhotosField } from '../../components/index.js';
 
 const ONE = { max: 1 };
 
-export const CardField = ({ name, hint }) => {
+export const CardField = (field) => {
   const { t } = useTranslation();
-  const label = t(`clinics.cards.${name}`);
-  return <PhotosField {...{ name, label, hint }} isOptional purpose="health" limits={ONE} />;
+  const label = t(`clinics.cards.${field.name}`);
+  return <PhotosField {...field} label={label} purpose="health" limits={ONE} />;
 };

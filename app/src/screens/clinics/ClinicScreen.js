@@ -23,7 +23,14 @@ export const ClinicScreen = ({ navigation, route: { params } }) => {
       {({ name, phone, hoursText, insuranceCardKey }) => (
         <>
           <CardList>
-            <Row {...CLINIC_LOOK} title={<AppText variant="title">{name}</AppText>} />
+            <Row
+              {...CLINIC_LOOK}
+              title={
+                <AppText variant="title" maxFontSizeMultiplier={1.6}>
+                  {name}
+                </AppText>
+              }
+            />
             {phone ? (
               <CallRow phone={phone} title={phone} detail={t('clinics.tapToCall')} />
             ) : (

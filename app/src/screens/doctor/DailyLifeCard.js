@@ -14,10 +14,10 @@ const DayRow = ({ label, day, figures, isLeading, style, testID }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const cells = figures.map((figure) => ({ ...figure, ...figure.wordsFor(day) }));
-  const spoken = cells.map(({ title, value, detail }) =>
+  const spoken = cells.map(({ title, parts, detail }) =>
     t('common.labelled', {
       label: title,
-      value: format.facts(value ?? t('health.notRecorded'), detail),
+      value: format.facts(parts?.join(' ') ?? t('health.notRecorded'), detail),
     }),
   );
 
@@ -32,12 +32,16 @@ const DayRow = ({ label, day, figures, isLeading, style, testID }) => {
       <CellText variant="detail" centered={false} bold={isLeading} style={styles.day}>
         {label}
       </CellText>
-      {cells.map(({ type, tone, value, detail }) => (
+      {cells.map(({ type, tone, parts, detail }) => (
         <View key={type} style={[styles.cell, styles[type]]}>
-          {value ? (
-            <CellText bold tone={isLeading ? tone : 'ink'}>
-              {value}
-            </CellText>
+          {parts ? (
+            <View style={styles.parts}>
+              {parts.map((part) => (
+                <CellText key={part} bold tone={isLeading ? tone : 'ink'}>
+                  {part}
+                </CellText>
+              ))}
+            </View>
           ) : (
             <CellText variant="chip" tone="muted">
               {t('health.notRecorded')}
@@ -120,6 +124,7 @@ const styles = StyleSheet.create({
   },
   day: { flex: 1 },
   cell: { flex: 1 },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 2 },
   sleep: { flex: 1.3 },
   basis: { paddingVertical: SPACE.md },
 });

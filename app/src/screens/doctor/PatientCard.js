@@ -17,7 +17,11 @@ export const PatientCard = ({ child, profile, weighing }) => {
       <Row
         icon="baby-face-outline"
         tone="rose"
-        title={<AppText variant="figure">{child.name}</AppText>}
+        title={
+          <AppText variant="figure" maxFontSizeMultiplier={1.4}>
+            {child.name}
+          </AppText>
+        }
       >
         <AppText>{format.age(child, today)}</AppText>
       </Row>

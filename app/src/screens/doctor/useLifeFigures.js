@@ -5,22 +5,24 @@ import { useCareWords } from '../care/index.js';
 
 const toTenths = (value) => Math.round(value * 10) / 10;
 
-/** The table's columns. `wordsFor(day)` gives a cell's `value` and `detail`, if they were logged. */
+/** The table's columns. `wordsFor(day)` gives a cell's `parts` and `detail`, if they were logged. */
 export function useLifeFigures() {
   const { t } = useTranslation();
   const format = useFormat();
   const { ml } = useCareWords();
-  const times = (count) => count && toTenths(count) + t('care.timesUnit');
+  const times = (count) => count && [toTenths(count) + t('care.timesUnit')];
 
   const WORDS = {
-    feed: ({ feeds, amountMl }) => ({ value: times(feeds), detail: ml(amountMl) }),
+    feed: ({ feeds, amountMl }) => ({ parts: times(feeds), detail: ml(amountMl) }),
     // A diaper that is tapped with no kind is not counted as wet, so all changes show beside those.
     diaper: ({ wet, diapers }) => ({
-      value: times(wet),
+      parts: times(wet),
       detail: diapers > wet && t('doctor.changes', { count: toTenths(diapers) }),
     }),
     sleep: ({ sleepMinutes }) => ({
-      value: sleepMinutes && format.duration(Math.round(sleepMinutes)),
+      parts:
+        sleepMinutes &&
+        format.durationParts(Math.round(sleepMinutes)).map(({ value, unit }) => value + unit),
     }),
   };
   return Object.entries(WORDS).map(([type, wordsFor]) => ({

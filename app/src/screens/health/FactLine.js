@@ -10,12 +10,12 @@ export const FactLine = ({ label, value, detail, tone, onPress, ...props }) => {
   return (
     <Frame accessible style={styles.line} onPress={onPress} {...props}>
       <View style={styles.words}>
-        <AppText tone="muted" style={styles.shrinking}>
+        <AppText tone="muted" style={styles.label}>
           {label}
         </AppText>
-        <View style={[styles.shrinking, styles.value]}>
+        <View style={styles.value}>
           {value ? (
-            <AppText variant="title" tone={tone}>
+            <AppText variant="title" tone={tone} maxFontSizeMultiplier={1.6}>
               {value}
             </AppText>
           ) : (
@@ -44,6 +44,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACE.md,
   },
-  shrinking: { flexShrink: 1 },
-  value: { marginLeft: 'auto', alignItems: 'flex-end' },
+  label: { flexGrow: 1, flexBasis: 96 },
+  value: { flexShrink: 1, marginLeft: 'auto', alignItems: 'flex-end' },
 });

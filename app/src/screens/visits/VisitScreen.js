@@ -13,7 +13,7 @@ const DaysAround = ({ visit }) => {
   return (
     <>
       {course?.readings.length > 0 && (
-        <TemperatureCard title={t('visits.temperaturesAround')} course={course} />
+        <TemperatureCard hidesLatest title={t('visits.temperaturesAround')} course={course} />
       )}
       {course?.medicines.length > 0 && (
         <MedicinesCard title={t('visits.medicinesAround')} medicines={course.medicines} />

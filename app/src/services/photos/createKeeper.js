@@ -42,7 +42,10 @@ export function createKeeper({ files, held, kept, pathOf, servedSource, unkeep, 
     const isHere = await files.has(pathOf(photo));
     if (isStopped()) return;
     if (!isHere) await download(photo);
-    if (!isAmong(kept.all(), photo)) await kept.add(photo);
+    if (isAmong(kept.all(), photo)) return;
+    await kept.add(photo);
+    // An upload that ended just then has taken the file with it, so another pass checks.
+    lane.run();
   }
 
   const lane = createLane(

@@ -7,7 +7,7 @@ import { FeverChart } from './FeverChart.js';
 import { useDayAndTime } from './useDayAndTime.js';
 
 /** A `feverCourse` as a chart over the readings that a doctor asks for. `children` close the card. */
-export const TemperatureCard = ({ title, course, children }) => {
+export const TemperatureCard = ({ title, course, hidesLatest, children }) => {
   const { t } = useTranslation();
   const { celsius } = useCareWords();
   const when = useDayAndTime();
@@ -33,7 +33,7 @@ export const TemperatureCard = ({ title, course, children }) => {
       {course.latest && <FeverChart course={course} />}
       {course.earlierFever && line('earlierFever')}
       {course.latest && ['firstFever', 'highest'].map(line)}
-      {line('latest')}
+      {!hidesLatest && line('latest')}
       {children}
     </CardList>
   );

@@ -57,6 +57,30 @@ test('an upload is a multipart form that reports progress, and hands back any st
   ]);
 });
 
+test('a download lands in the cache, and half of a failed one goes with the cache', async () => {
+  jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
+  const download = jest.spyOn(File, 'downloadFileAsync');
+  const source = { ...SERVED, signal: new AbortController().signal };
+  download.mockImplementationOnce(async (_url, file) => file.write('card'));
+  await files.keep(await files.download(source, 'a'), 'photos/aya/a.photo');
+  const { uri, ...options } = source;
+  expect(download).toHaveBeenLastCalledWith(
+    uri,
+    expect.any(File),
+    expect.objectContaining(options),
+  );
+
+  download.mockImplementationOnce(async (_url, file) => {
+    file.write('ca');
+    throw new Error('The connection was lost');
+  });
+  await expect(files.download(source, 'b')).rejects.toThrow();
+  await files.clearCaches();
+  expect(download.mock.lastCall[1].exists).toBe(false);
+  expect(await new File(await files.uriOf('photos/aya/a.photo')).text()).toBe('card');
+});
+
 test('the share sheet gets a copy of a photo, from the server or from this phone', async () => {
   const download = jest
     .spyOn(File, 'downloadFileAsync')

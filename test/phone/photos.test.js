@@ -3,8 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { after, test } from 'node:test';
 import { unsentPhotos } from '@hibinoki/app/src/services/photos/openPhotos.js';
-import { memberIdOf } from '@hibinoki/domain';
-import { lockFamily } from '@hibinoki/server/src/records/ledger.js';
+import { DEPARTURES } from '../support/departures.js';
 import { nodePhone, until } from '../support/nodePhone.js';
 import { PASSWORD, careFields, entryFields, newFamily, recordsOf } from '../support/people.js';
 import { colourOf, coloursOf, plainJpeg } from '../support/pictures.js';
@@ -181,15 +180,6 @@ test('a 401 keeps unsent photos and drafts for that person’s next sign-in', as
   assert.deepEqual([await arrived(), phone.account.drafts.all().length], [['red'], 1]);
 });
 
-const DEPARTURES = {
-  'signing out': ({ phone }) => phone.services.auth.signOut(),
-  async 'leaving the family'({ phone, family, member }) {
-    await server.db.transaction(async (tx) =>
-      (await lockFamily(tx, {}, family.id)).remove('member', memberIdOf(family.id, member.user.id)),
-    );
-    await phone.sync();
-  },
-};
 for (const [departure, depart] of Object.entries(DEPARTURES)) {
   test(`${departure} erases waiting photos, drafts and cached images`, async (t) => {
     const scene = await setUp(t);
@@ -201,7 +191,7 @@ for (const [departure, depart] of Object.entries(DEPARTURES)) {
     files.disk.set('file:///cache/seen earlier', 'bytes');
     assert.equal(files.disk.size, 3);
 
-    await depart(scene);
+    await depart({ ...scene, server });
     const stored = (await phone.device.storage.getAllKeys()).filter((key) =>
       /drafts|photos/.test(key),
     );

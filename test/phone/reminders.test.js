@@ -80,6 +80,27 @@ test('planned on the 7th at 15:00, it shows once now however often the app is re
   assert.deepEqual(await scheduled(), ['2025-06-09 09:00']);
 });
 
+test('a follow-up that both parents recorded reminds once, the day before', async (t) => {
+  const { phone, owner, member, child, scheduled } = await setUp(t, '2025-06-01 12:00', {
+    source: 'followUps',
+  });
+  const visit = {
+    childId: child.id,
+    date: '2025-06-01',
+    symptoms: 'A cough',
+    followUpOn: '2025-06-05',
+  };
+  const ids = [];
+  for (const parent of [owner, member]) ids.push((await parent.create('/visits', visit)).id);
+  await phone.sync();
+  assert.deepEqual(await scheduled(), ['2025-06-04 09:00']);
+  assert.match((await scheduled(({ title, body }) => title + body))[0], /Hana.*Thu 5 Jun/);
+
+  for (const id of ids) await owner.delete(`/visits/${id}`);
+  await phone.sync();
+  assert.deepEqual(await scheduled(), []);
+});
+
 test('polls change nothing, a new date moves both, and a partner’s done date ends them', async (t) => {
   const { phone, owner, child, plan, scheduled, notifications } = await setUp(
     t,

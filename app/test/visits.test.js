@@ -106,7 +106,11 @@ test('Home offers the doctor’s page after a fever, and its facts are edited fr
   await press('Save');
   await press('日本語', 'radio');
   await press('7日間', 'radio');
-  for (const [name, value] of [['体重', /5.8kg/], ['アレルギー', /記録なし/], ['持病・既往歴', /Eczema/]]) {
+  for (const [name, value] of [
+    ['体重', /5.8kg/],
+    ['アレルギー', /記録なし/],
+    ['持病・既往歴', /Eczema/],
+  ]) {
     expect(screen.getByRole('button', { name })).toHaveTextContent(value);
   }
 

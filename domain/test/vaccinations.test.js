@@ -133,7 +133,7 @@ test('a first plan and a postponement each post only what was changed', () => {
   const [booked] = dosesFrom({ 'dptIpvHib 1': 'plan 2025-03-15' }).map(doseOf);
 
   assert.deepEqual(post(fresh, '2025-03-15'), [
-    { ...slot, plannedOn: '2025-03-15', baseVersion: undefined },
+    { ...slot, plannedOn: '2025-03-15', baseVersion: 0 },
   ]);
   assert.deepEqual(post(booked, '2025-03-20'), [
     { ...slot, plannedOn: '2025-03-20', baseVersion: 7 },

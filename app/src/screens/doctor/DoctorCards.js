@@ -53,6 +53,7 @@ export const DoctorCards = ({ page, header }) => {
   return (
     <ScreenList
       spaced
+      testID="doctor-cards"
       data={cards.filter(Boolean)}
       renderItem={({ item }) => item}
       initialNumToRender={2}

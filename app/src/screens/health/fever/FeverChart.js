@@ -112,7 +112,7 @@ export const FeverChart = ({ course }) => {
 
   return (
     <View accessible role="img" aria-label={spoken} style={styles.chart}>
-      <View style={styles.plot} onLayout={onLayout}>
+      <View testID="fever-chart" style={styles.plot} onLayout={onLayout}>
         {width > 0 && <Drawing {...{ course, width }} />}
       </View>
       <View style={styles.legend}>

@@ -16,6 +16,14 @@ const readCare = (records, parentId, range) =>
 export const readFeverCourse = async (records, childId, range) =>
   feverCourse(await readCare(records, childId, range), range);
 
+/** The local copy orders visits by date alone, so all those of the last few dates are read. */
+async function readRecentVisits(records, parentId) {
+  const visits = { type: 'visit', parentId };
+  const latest = await records.list({ ...visits, newestFirst: true, limit: RECENT_VISITS });
+  const since = await records.list({ ...visits, from: latest.at(-1)?.date });
+  return newestVisitsFirst(since).slice(0, RECENT_VISITS);
+}
+
 export async function readDoctorPage(records, { childId, range, now }) {
   const all = (type) => records.list({ type, parentId: childId });
   const events = await readCare(records, childId, range);
@@ -25,7 +33,7 @@ export async function readDoctorPage(records, { childId, range, now }) {
     weighing: latestWeighing(await all('measurement')),
     course: feverCourse(events, range),
     life: dailyLife(events, range, now),
-    visits: newestVisitsFirst(await all('visit')).slice(0, RECENT_VISITS),
+    visits: await readRecentVisits(records, childId),
     vaccinations: recentVaccinations(await all('dose')),
   };
 }

@@ -57,6 +57,7 @@ export const DoctorCards = ({ page, header }) => {
       data={cards.filter(Boolean)}
       renderItem={({ item }) => item}
       initialNumToRender={2}
+      maxToRenderPerBatch={1}
       ListHeaderComponent={
         <>
           {header}

@@ -116,7 +116,7 @@ test('Home offers the doctor’s page after a fever, and its facts are edited fr
 
   fireEvent(screen.getByTestId('doctor-cards'), 'layout', layout);
   fireEvent(screen.getByTestId('doctor-cards'), 'contentSizeChange', 320, 4000);
-  await settle();
+  await screen.findByText('119 救急車');
   expect(screen.getAllByTestId('day')).toHaveLength(7);
   await press('お薬を記録');
   expect(screen.getByText(/^Last given: Syrup, .*by Aya/)).toBeOnTheScreen();

@@ -73,7 +73,7 @@ test('one parent logs a fever, and the other shows it and records the visit with
   await expect(father.item('reading-highest')).toContainText('39.2℃きのう 21:00');
   await expect(father.item('reading-latest')).toContainText('38.4℃今日 7:05');
   await expect(father.item('medicine')).toContainText(/Calonal今日 12:0\d・Aya/);
-  await expect(father.item('last-day')).toHaveText('この24時間記録なし');
+  await expect(father.item('last-day')).toHaveText('直近 24時間記録なし');
   await expect(father.button(/^アレルギー/)).toContainText('Egg');
   await expect(father.role('tab', /^Health/)).toBeVisible();
   await father.tap('Hana・資格確認書');

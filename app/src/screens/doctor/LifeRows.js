@@ -1,12 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/index.js';
-import { SPACE, TARGET } from '../../constants/theme.js';
+import { COLUMN, SPACE, TARGET } from '../../constants/theme.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useLifeFigures } from './useLifeFigures.js';
 
-// Four columns have to fit a small phone.
-const CellText = (props) => <AppText centered maxFontSizeMultiplier={1.2} {...props} />;
+// The window in which the four columns just fit. Their text grows only as far as there is room.
+const NARROWEST = 305;
+
+const CellText = (props) => {
+  const width = Math.min(useWindowDimensions().width, COLUMN.maxWidth);
+  return <AppText centered maxFontSizeMultiplier={Math.max(1, width / NARROWEST)} {...props} />;
+};
 
 const Missing = (props) => {
   const { t } = useTranslation();

@@ -34,3 +34,11 @@ test('Home asks about a sleep that nobody stopped', async () => {
   await press(/Check the wake time/);
   expect(screen.getByText(/This sleep is unusually long/)).toBeOnTheScreen();
 });
+
+test('the calendar marks today after a tap, and lists the event', async () => {
+  await renderApp();
+  await press(/^Bath/);
+  await press('Calendar', 'tab');
+  expect(await screen.findByRole('button', { name: /Today · Care$/ })).toBeOnTheScreen();
+  expect(screen.getByTestId('care-event')).toHaveTextContent(/Bath/);
+});

@@ -63,3 +63,33 @@ test('the Android and iOS bundles hold the real adapters, and nothing of dev, te
 test('every native package is at the version that this Expo release expects', async () => {
   assert.match(await expo(['install', '--check']), /up to date/);
 });
+
+test('the app asks only for what it uses, and says why in both languages', async () => {
+  const config = JSON.parse(await expo(['config', '--type', 'introspect', '--json']));
+  const { android, ios } = config._internal.modResults;
+  const { manifest } = android.manifest;
+  const asked = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
+  // Before Android 10, the camera needs the last of these.
+  assert.deepEqual(asked.map(({ $ }) => $['android:name'].split('.').at(-1)).sort(), [
+    'INTERNET',
+    'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
+  assert.equal(manifest.application[0].$['android:allowBackup'], 'false');
+
+  // The development launcher takes its own reason out of a release.
+  const reasonsIn = (strings) =>
+    Object.keys(strings)
+      .filter((key) => /(?<!LocalNetwork)UsageDescription$/.test(key))
+      .sort();
+  assert.deepEqual(
+    reasonsIn((await readJson(APP, config.locales.ja)).ios),
+    reasonsIn(ios.infoPlist),
+  );
+});
+
+test('a production build refuses an API address that is missing or not https', async () => {
+  for (const EXPO_PUBLIC_API_URL of ['', 'http://api.hibinoki.test']) {
+    await assert.rejects(expo(['config'], { EXPO_PUBLIC_API_URL }), /needs EXPO_PUBLIC_API_URL/);
+  }
+});

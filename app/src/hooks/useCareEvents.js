@@ -1,6 +1,6 @@
 import { instantsOfDates, summariseCare } from '@hibinoki/domain';
 import { useFamily } from './useFamily.js';
-import { useLocalQuery, useRecords } from './useRecords.js';
+import { useBrowsingQuery, useLocalQuery, useRecords } from './useRecords.js';
 
 const types = ['careEvent'];
 
@@ -11,10 +11,9 @@ const LATEST = { feed: 30, diaper: 5, sleep: 5, bath: 5, temp: 5 };
 export function useCareEvents(dates) {
   const { child, timeZone } = useFamily();
   const range = { ...dates, timeZone };
-  return useLocalQuery({
+  return useBrowsingQuery({
     key: ['care', child.id, range],
     types,
-    keepPrevious: true,
     async read(records) {
       const filter = { type: 'careEvent', parentId: child.id, newestFirst: true };
       const events = await records.list({ ...filter, ...instantsOfDates(range) });

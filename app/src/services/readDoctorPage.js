@@ -3,6 +3,7 @@ import {
   RECENT_VISITS,
   dailyLife,
   feverCourse,
+  growthHistory,
   instantsOfDates,
   latestWeighing,
   newestVisitsFirst,
@@ -30,7 +31,7 @@ export async function readDoctorPage(records, { childId, range, now }) {
   const [profile = null] = await all('healthProfile');
   return {
     profile,
-    weighing: latestWeighing(await all('measurement')),
+    weighing: latestWeighing(growthHistory(await all('measurement'), await all('handbookRecord'))),
     course: feverCourse(events, range),
     life: dailyLife(events, range, now),
     visits: await readRecentVisits(records, childId),

@@ -10,6 +10,7 @@ export default {
     },
     empty: 'Nothing is recorded for this day. Days with records have a mark under the date.',
     appointment: 'Vaccination planned',
+    followUp: 'Follow-up visit',
     doseGiven: 'Vaccination done',
   },
 };

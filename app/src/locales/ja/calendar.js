@@ -10,6 +10,7 @@ export default {
     },
     empty: 'この日の記録はありません。記録のある日には、日付の下に印がつきます。',
     appointment: '予防接種の予定',
+    followUp: '再診の予定',
     doseGiven: '接種済み',
   },
 };

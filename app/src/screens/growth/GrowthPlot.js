@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Polygon, Polyline } from 'react-native-svg';
+import { AxisLabel } from '../../components/index.js';
 import { useColors } from '../../hooks/useColors.js';
 import { useWidth } from '../../hooks/useWidth.js';
-import { AxisLabel } from '../care/rhythm/AxisLabel.js';
 
 const HEIGHT = 250;
 const EDGE = { top: 24, right: 8, bottom: 36, left: 30 };

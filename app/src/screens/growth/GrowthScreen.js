@@ -11,7 +11,7 @@ import {
 import { GROWTH_LOOK } from '../../constants/handbook.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useGrowthHistory } from '../../hooks/useGrowthHistory.js';
-import { ChildLine } from '../vaccines/ChildLine.js';
+import { ChildLine } from '../health/ChildLine.js';
 import { GrowthCard } from './GrowthCard.js';
 import { MeasurementRow } from './MeasurementRow.js';
 

@@ -1,8 +1,7 @@
 import { MEASURES, asTyped, measurementForm, measurementInput } from '@hibinoki/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AgeDateField } from '../../components/fields/AgeDateField.js';
-import { AppText, Card, EditorScreen, HistoryLine } from '../../components/index.js';
+import { AgeDateField, AppText, Card, EditorScreen, HistoryLine } from '../../components/index.js';
 import { useToday } from '../../hooks/useClock.js';
 import { useEditor } from '../../hooks/useEditor.js';
 import { useFamily } from '../../hooks/useFamily.js';

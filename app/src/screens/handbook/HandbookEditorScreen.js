@@ -1,9 +1,14 @@
 import { asHandbookForm, handbookForm, handbookItemOf, suggestedDateOf } from '@hibinoki/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AgeDateField } from '../../components/fields/AgeDateField.js';
-import { AppText, Card, EditorScreen, HistoryLine } from '../../components/index.js';
-import { SlotGate } from '../../components/SlotGate.js';
+import {
+  AgeDateField,
+  AppText,
+  Card,
+  EditorScreen,
+  HistoryLine,
+  SlotGate,
+} from '../../components/index.js';
 import { useToday } from '../../hooks/useClock.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useSlotEditor } from '../../hooks/useSlotEditor.js';

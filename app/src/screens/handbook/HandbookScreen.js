@@ -13,7 +13,7 @@ import { HANDBOOK_LOOK } from '../../constants/handbook.js';
 import { useToday } from '../../hooks/useClock.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useHandbook } from '../../hooks/useHandbook.js';
-import { ChildLine } from '../vaccines/ChildLine.js';
+import { ChildLine } from '../health/ChildLine.js';
 import { Aside } from './Aside.js';
 import { useHandbookWords } from './useHandbookWords.js';
 

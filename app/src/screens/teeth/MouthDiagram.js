@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { AppText, Touchable } from '../../components/index.js';
+import { AppText, AxisLabel, Touchable } from '../../components/index.js';
 import { RADIUS, TARGET } from '../../constants/theme.js';
 import { useColors } from '../../hooks/useColors.js';
-import { AxisLabel } from '../care/rhythm/AxisLabel.js';
 import { ToothShape } from './ToothShape.js';
 
 // The drawing's own units are points on the narrowest phone. Its origin is the mouth's centre.

@@ -9,7 +9,7 @@ import {
 import { TEETH_LOOK } from '../../constants/handbook.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useMouth } from '../../hooks/useMouth.js';
-import { ChildLine } from '../vaccines/ChildLine.js';
+import { ChildLine } from '../health/ChildLine.js';
 import { MouthCard } from './MouthCard.js';
 import { ToothRow } from './ToothRow.js';
 

@@ -1,8 +1,13 @@
 import { toothAt, toothForm } from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
-import { AgeDateField } from '../../components/fields/AgeDateField.js';
-import { Card, EditorScreen, HistoryLine, Row } from '../../components/index.js';
-import { SlotGate } from '../../components/SlotGate.js';
+import {
+  AgeDateField,
+  Card,
+  EditorScreen,
+  HistoryLine,
+  Row,
+  SlotGate,
+} from '../../components/index.js';
 import { TEETH_LOOK } from '../../constants/handbook.js';
 import { useFieldWords } from '../../hooks/useFieldWords.js';
 import { useSlotEditor } from '../../hooks/useSlotEditor.js';

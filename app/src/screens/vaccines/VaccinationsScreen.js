@@ -53,7 +53,7 @@ export const VaccinationsScreen = () => {
     <ScreenFrame title={t('vaccines.title')} action={add}>
       <ScreenScroll>
         <ChildLine />
-        {child.birthDate ? (
+        {child.birthDate || child.archived ? (
           <QueryState query={query}>{() => <Lists vaccinations={vaccinations} />}</QueryState>
         ) : (
           <BeforeBirth dueDate={child.dueDate} />

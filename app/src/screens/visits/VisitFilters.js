@@ -1,7 +1,6 @@
 import { symptomsAmong } from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
-import { SearchBox } from '../../components/fields/SearchBox.js';
-import { ChoiceGroup } from '../../components/index.js';
+import { ChoiceGroup, SearchBox } from '../../components/index.js';
 import { useClinics } from '../../hooks/useClinics.js';
 import { useFieldWords } from '../../hooks/useFieldWords.js';
 import { FilterChoice } from './FilterChoice.js';

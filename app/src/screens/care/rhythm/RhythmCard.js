@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Card, Touchable } from '../../../components/index.js';
+import { AxisLabel, Card, Touchable } from '../../../components/index.js';
 import { HOUR_MARKS } from '../../../constants/care.js';
 import { useToday } from '../../../hooks/useClock.js';
 import { useColors } from '../../../hooks/useColors.js';
 import { useWidth } from '../../../hooks/useWidth.js';
-import { AxisLabel } from './AxisLabel.js';
 import { RhythmLegend } from './RhythmLegend.js';
 import { RhythmMarks } from './RhythmMarks.js';
 import { useRhythm } from './useRhythm.js';

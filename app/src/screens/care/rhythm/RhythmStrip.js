@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
+import { AxisLabel } from '../../../components/index.js';
 import { HOUR_MARKS } from '../../../constants/care.js';
 import { useColors } from '../../../hooks/useColors.js';
 import { useWidth } from '../../../hooks/useWidth.js';
-import { AxisLabel } from './AxisLabel.js';
 import { RhythmMarks } from './RhythmMarks.js';
 import { useRhythm } from './useRhythm.js';
 

@@ -1,6 +1,6 @@
 import { Text } from 'react-native-svg';
-import { FONT } from '../../../constants/theme.js';
-import { useColors } from '../../../hooks/useColors.js';
+import { FONT } from '../constants/theme.js';
+import { useColors } from '../hooks/useColors.js';
 
 export const AxisLabel = ({ isStressed, ...props }) => {
   const { muted, rose } = useColors();

@@ -107,7 +107,7 @@ test('Home offers the doctor’s page after a fever, and its facts are edited fr
   await press('日本語', 'radio');
   await press('7日間', 'radio');
   for (const [name, value] of [
-    ['体重', /5.8kg/],
+    ['体重', /5800g/],
     ['アレルギー', /記録なし/],
     ['持病・既往歴', /Eczema/],
   ]) {

@@ -101,11 +101,6 @@ export async function seedVisits(sample) {
       followUpOn: dayOf(followUpAgo),
     });
   }
-  await mother.create('/measurements', {
-    childId: sample.brother.id,
-    date: dayOf(1),
-    weightKg: 14.2,
-  });
   await bookVaccinationsAt(clinicIds.aoba, sample);
   await seedProfile(sample);
   await seedFever(sample);

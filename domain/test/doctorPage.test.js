@@ -9,7 +9,6 @@ import {
   isRecentFever,
   lastDays,
   latestWeighing,
-  weighingInput,
 } from '../index.js';
 
 const timeZone = 'Asia/Tokyo';
@@ -106,18 +105,15 @@ test('what nobody logged is null, never 0, and never lowers the usual', () => {
   });
 });
 
-test('the latest weight skips measurements without one, and a same-day correction wins', () => {
+test('the latest weight may be a same-day correction, or a check-up’s', () => {
   const measurements = [
     { date: '2025-06-10', createdAt: at(10, '12:00'), weightKg: 6.2 },
     { date: '2025-06-10', createdAt: at(10, '11:00'), weightKg: 62 },
     { date: '2025-06-01', createdAt: at(19, '11:00'), weightKg: 5.9 },
     { date: '2025-06-15', createdAt: at(15, '11:00'), weightKg: null },
   ];
-  assert.deepEqual([latestWeighing(measurements).weightKg, latestWeighing([])], [6.2, null]);
-});
-
-test('a weight is read as typed, and is required', () => {
-  const read = (weightKg) => weighingInput.safeParse({ date: '2025-06-10', weightKg });
-  assert.equal(read('１４．２ｋｇ').data.weightKg, 14.2);
-  assert.equal(read('').error.issues[0].message, 'required');
+  const checkUp = { achievedOn: '2025-06-12', createdAt: at(12, '11:00'), weightKg: 6.3 };
+  assert.equal(latestWeighing(measurements, []).weightKg, 6.2);
+  assert.equal(latestWeighing(measurements, [checkUp]).weightKg, 6.3);
+  assert.equal(latestWeighing([], []), null);
 });

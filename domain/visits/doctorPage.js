@@ -1,6 +1,5 @@
 import { sumKnown, totalsBetween, totalsByDay } from '../care/totals.js';
-import { typedWeight } from '../growth/measurementInput.js';
-import { field } from '../input/index.js';
+import { growthHistory } from '../growth/index.js';
 import { DAY_MS, MINUTE_MS, toInstant } from '../time/index.js';
 import { groupedBy, recordedDoses } from '../vaccines/recordedDoses.js';
 import { leadUpTo } from './ranges.js';
@@ -11,11 +10,6 @@ export const RECENT_VISITS = 3;
 
 const RECENT_VACCINATION_DAYS = 2;
 const FIGURES = ['feeds', 'amountMl', 'wet', 'diapers', 'sleepMinutes'];
-
-export const weighingInput = field.object({
-  date: field.date,
-  weightKg: typedWeight.refine((weightKg) => weightKg !== null, 'required'),
-});
 
 const eachFigure = (valueOf) => Object.fromEntries(FIGURES.map((name) => [name, valueOf(name)]));
 
@@ -38,12 +32,8 @@ export function dailyLife(events, range, now) {
   };
 }
 
-const isLater = (a, b) => a.date + a.createdAt > b.date + b.createdAt;
-
-export const latestWeighing = (measurements) =>
-  measurements
-    .filter(({ weightKg }) => weightKg)
-    .reduce((latest, one) => (latest && isLater(latest, one) ? latest : one), null);
+export const latestWeighing = (measurements, handbookRecords) =>
+  growthHistory(measurements, handbookRecords).find(({ weightKg }) => weightKg) ?? null;
 
 /** `[{ date, doses }]`, newest first. */
 export const recentVaccinations = (doses) =>

@@ -14,7 +14,7 @@ export function useDoctorPage(span) {
   };
   return useLocalQuery({
     key: ['doctorPage', asked],
-    types: ['careEvent', 'healthProfile', 'measurement', 'visit', 'dose'],
+    types: ['careEvent', 'healthProfile', 'measurement', 'handbookRecord', 'visit', 'dose'],
     keepPrevious: true,
     read: (records) => readDoctorPage(records, asked),
   });

@@ -3,7 +3,6 @@ import {
   RECENT_VISITS,
   dailyLife,
   feverCourse,
-  growthHistory,
   instantsOfDates,
   latestWeighing,
   newestVisitsFirst,
@@ -31,7 +30,7 @@ export async function readDoctorPage(records, { childId, range, now }) {
   const [profile = null] = await all('healthProfile');
   return {
     profile,
-    weighing: latestWeighing(growthHistory(await all('measurement'), await all('handbookRecord'))),
+    weighing: latestWeighing(await all('measurement'), await all('handbookRecord')),
     course: feverCourse(events, range),
     life: dailyLife(events, range, now),
     visits: await readRecentVisits(records, childId),

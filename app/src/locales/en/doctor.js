@@ -6,10 +6,6 @@ export default {
     span: '{{days}} days',
     language: 'Language of this page',
     languageName: 'English',
-    weight: 'Weight',
-    kg: '{{value}} kg',
-    addWeight: 'Record a weight',
-    weighedOn: 'Weighed on',
     notes: 'Allergies and conditions',
     prompts: {
       allergies: 'Foods, medicines and the reaction. If there are none, write “None”.',

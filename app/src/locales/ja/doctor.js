@@ -6,10 +6,6 @@ export default {
     span: '{{days}}日間',
     language: 'このページの言語',
     languageName: '日本語',
-    weight: '体重',
-    kg: '{{value}}kg',
-    addWeight: '体重を記録',
-    weighedOn: 'はかった日',
     notes: 'アレルギーと持病',
     prompts: {
       allergies: '食べ物やお薬と、そのときの症状。なければ「なし」と書きます。',

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { AppText, CardList, Row } from '../../components/index.js';
 import { useToday } from '../../hooks/useClock.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useGrowthWords } from '../growth/index.js';
 import { FactLine } from '../health/FactLine.js';
 
 export const PatientCard = ({ child, profile, weighing }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
+  const { figure } = useGrowthWords();
   const today = useToday();
 
   return (
@@ -26,10 +28,10 @@ export const PatientCard = ({ child, profile, weighing }) => {
         <AppText>{format.age(child, today)}</AppText>
       </Row>
       <FactLine
-        label={t('doctor.weight')}
-        value={weighing && t('doctor.kg', { value: weighing.weightKg })}
+        label={t('records.measurement.fields.weightKg')}
+        value={weighing && figure('weightKg', weighing.weightKg)}
         detail={weighing && format.relativeDate(weighing.date, today)}
-        onPress={() => navigation.navigate('Weighing')}
+        onPress={() => navigation.navigate('MeasurementEditor')}
       />
       {Object.keys(BLANK_HEALTH_NOTES).map((name) => (
         <FactLine

@@ -1,6 +1,6 @@
 export { COMMENT_LIMITS, commentFormInput } from './comment.js';
 export { ENTRY_LIMITS, entryFormInput } from './entry.js';
-export * from './search.js';
+export * from './indexDiary.js';
 export {
   SHARE_LIMITS,
   isShareOpen,

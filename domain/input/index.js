@@ -1,3 +1,4 @@
 export * as field from './fields.js';
 export * from './parseInput.js';
+export * from './search.js';
 export * from './typing.js';

@@ -7,7 +7,7 @@ import {
   indexDiary,
   inviteCodeIn,
   photoKeysIn,
-  searchDiary,
+  searchIndex,
   shrunkSize,
   withoutPhoto,
 } from '../index.js';
@@ -37,7 +37,7 @@ const SEARCHES = {
 for (const [query, ids] of Object.entries(SEARCHES)) {
   test(`searching for "${query}" finds [${ids}]`, () => {
     assert.deepEqual(
-      searchDiary(index, query).map(({ entry }) => entry.id),
+      searchIndex(index, query).map(({ record }) => record.id),
       ids,
     );
   });
@@ -50,7 +50,7 @@ test('a match shows the sentence that holds the word', () => {
 test('any word copied from an entry finds it', () => {
   const word = fc.string({ unit: 'grapheme', minLength: 1 }).map((text) => `x${text}`);
   const property = fc.property(word, word, word, (...words) => {
-    assert.equal(searchDiary(indexDiary([{ text: words.join(' ') }], []), words[1]).length, 1);
+    assert.equal(searchIndex(indexDiary([{ text: words.join(' ') }], []), words[1]).length, 1);
   });
   fc.assert(property, { seed: 1 });
 });

@@ -1,4 +1,4 @@
-import { indexDiary, searchDiary } from '../diary/search.js';
+import { indexRecords, searchIndex } from '../input/index.js';
 import { SYMPTOMS } from './visit.js';
 
 const orderOf = ({ date, time, createdAt }) => `${date} ${time ?? '24:00'} ${createdAt}`;
@@ -24,21 +24,15 @@ export const symptomsAmong = (visits) =>
   SYMPTOMS.filter((code) => visits.some(({ symptomCodes }) => symptomCodes.includes(code)));
 
 /** `namesIn(visit)` gives the words for its codes and its clinic, so that those are found too. */
-export function indexVisits(visits, namesIn) {
-  const texts = visits.map((visit) => {
-    const { id, symptoms, diagnosis, prescription, note } = visit;
-    return {
-      id,
-      visit,
-      text: [...namesIn(visit), symptoms, diagnosis, prescription, note].join('\n'),
-    };
+export const indexVisits = (visits, namesIn) =>
+  indexRecords(visits, (visit) => {
+    const { symptoms, diagnosis, prescription, note } = visit;
+    return [...namesIn(visit), symptoms, diagnosis, prescription, note];
   });
-  return indexDiary(texts, []);
-}
 
 /** The visits of an index that pass each of the filters given. */
 export const findVisits = (index, { words, symptom, clinicId }) =>
-  (words.trim() ? searchDiary(index, words) : index)
-    .map(({ entry }) => entry.visit)
+  (words.trim() ? searchIndex(index, words) : index)
+    .map(({ record }) => record)
     .filter((visit) => !symptom || visit.symptomCodes.includes(symptom))
     .filter((visit) => !clinicId || visit.clinicId === clinicId);

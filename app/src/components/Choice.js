@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.tile,
     borderWidth: 1,
     paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

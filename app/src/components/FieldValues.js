@@ -5,6 +5,8 @@ import { useToday } from '../hooks/useClock.js';
 import { useFormat } from '../hooks/useFormat.js';
 import { AppText } from './AppText.js';
 
+const isEmpty = (value) => value == null || value.length === 0;
+
 /**
  * Any record's fields in words that can be copied: a write that was refused, or values that an
  * edit replaced. A field shows if `records.<type>.fields` names it; `.values` words its codes.
@@ -17,7 +19,7 @@ export const FieldValues = ({ type, values, showsEmpty }) => {
 
   const inWords = (name, value) => {
     const codes = `records.${type}.values.${name}`;
-    if (value === null) return t('common.none');
+    if (isEmpty(value)) return t('common.none');
     if (Array.isArray(value)) {
       return i18n.exists(codes)
         ? format.facts(...value.map((one) => inWords(name, one)))
@@ -31,7 +33,7 @@ export const FieldValues = ({ type, values, showsEmpty }) => {
   return (
     <View>
       {Object.entries(values)
-        .filter(([name, value]) => i18n.exists(labelKey(name)) && (showsEmpty || value !== null))
+        .filter(([name, value]) => i18n.exists(labelKey(name)) && (showsEmpty || !isEmpty(value)))
         .map(([name, value]) => (
           <AppText key={name} variant="detail" selectable>
             {t('common.labelled', { label: t(labelKey(name)), value: inWords(name, value) })}

@@ -23,7 +23,7 @@ export const ScreenHeader = ({ title, isRoot, onBack, action, hidesSync }) => {
         />
       )}
       <View style={styles.middle}>
-        <AppText variant="title" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
+        <AppText variant="title" role="heading" maxFontSizeMultiplier={1.3} style={styles.title}>
           {title}
         </AppText>
         {showsSync && <SyncBadge />}

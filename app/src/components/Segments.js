@@ -19,7 +19,13 @@ export const Segments = ({ label, options, value, onChange }) => {
             style={[styles.segment, isChosen && { backgroundColor: tint.blue }]}
             onPress={() => onChange(option.value)}
           >
-            <AppText variant="detail" centered bold={isChosen} tone={isChosen ? 'blue' : 'muted'}>
+            <AppText
+              maxFontSizeMultiplier={1.5}
+              variant="detail"
+              centered
+              bold={isChosen}
+              tone={isChosen ? 'blue' : 'muted'}
+            >
               {option.title}
             </AppText>
           </Touchable>
@@ -35,7 +41,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: TARGET.least,
     borderRadius: RADIUS.tile - 3,
-    paddingHorizontal: SPACE.lg,
+    paddingHorizontal: SPACE.md,
     justifyContent: 'center',
   },
 });

@@ -1,4 +1,4 @@
-import { excerptOf, plusDays, plusMonths, searchDiary } from '@hibinoki/domain';
+import { excerptOf, plusDays, plusMonths, searchIndex } from '@hibinoki/domain';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { readFeed, readMonths, readSearchIndex } from '../services/readDiary.js';
 import { useToday } from './useClock.js';
@@ -49,6 +49,6 @@ export function useDiarySearch(typed) {
     structuralSharing: false,
     read: (records) => readSearchIndex(records, familyId),
   });
-  const found = useMemo(() => searchDiary(query.data ?? [], words), [query.data, words]);
+  const found = useMemo(() => searchIndex(query.data ?? [], words), [query.data, words]);
   return { query, found, excerpt: (match) => excerptOf(match, words) };
 }

@@ -43,6 +43,7 @@ export const PhotoPager = ({ ref, keys, purpose, openedAt, onTurn }) => {
         <FlatList
           ref={ref}
           horizontal
+          tabIndex={0}
           pagingEnabled
           showsHorizontalScrollIndicator={false}
           data={keys}

@@ -33,7 +33,7 @@ export default {
       phone: {
         title: 'On this phone',
         detail:
-          'A copy of the records, so that the app works with no signal. Signing out erases it. An iPhone’s own backup can include it.',
+          'A copy of the records and the card images, so that the app works with no signal. Signing out erases it. An iPhone’s own backup can include it.',
       },
       crashes: {
         title: 'Crash reports',

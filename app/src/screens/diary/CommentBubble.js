@@ -5,9 +5,9 @@ import { AppText, DeleteButton, MemberDisc, Pill, RoundButton } from '../../comp
 import { RADIUS, SHADOW, SPACE } from '../../constants/theme.js';
 import { useToday } from '../../hooks/useClock.js';
 import { useColors } from '../../hooks/useColors.js';
+import { useDeletion } from '../../hooks/useDeletion.js';
 import { useMemberName } from '../../hooks/useFamily.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { useDeletion } from './useDeletion.js';
 
 export const CommentBubble = ({ comment, isOwn, isNew }) => {
   const { t } = useTranslation();

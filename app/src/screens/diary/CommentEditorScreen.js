@@ -1,9 +1,9 @@
 import { COMMENT_LIMITS, commentFormInput } from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
 import { Card, EditorScreen, HistoryLine, RecordGate, TextField } from '../../components/index.js';
+import { useDeletion } from '../../hooks/useDeletion.js';
 import { useDraftEditor } from '../../hooks/useDraftEditor.js';
 import { useFieldWords } from '../../hooks/useFieldWords.js';
-import { useDeletion } from './useDeletion.js';
 
 const CommentForm = ({ comment }) => {
   const { t } = useTranslation();

@@ -5,10 +5,9 @@ import {
   AppText,
   CardSlice,
   QueryState,
-  RoundButton,
   ScreenFrame,
   ScreenList,
-  TextBox,
+  SearchBox,
 } from '../../components/index.js';
 import { SPACE } from '../../constants/theme.js';
 import { useDiarySearch } from '../../hooks/useDiary.js';
@@ -18,38 +17,19 @@ export const DiarySearchScreen = () => {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const { query, found, excerpt } = useDiarySearch(typed);
-  const label = t('diary.searchWords');
   const outcome =
     found.length > 0 ? t('diary.found', { count: found.length }) : t('diary.notFound');
 
   return (
     <ScreenFrame hidesSync title={t('diary.search')}>
       <View style={styles.field}>
-        <TextBox
-          isPill
-          autoFocus
-          label={label}
-          placeholder={label}
-          enterKeyHint="search"
-          value={typed}
-          onChangeText={setTyped}
-        >
-          {typed !== '' && (
-            <RoundButton
-              kind="bare"
-              tone="muted"
-              icon="close"
-              label={t('common.clear', { label })}
-              onPress={() => setTyped('')}
-            />
-          )}
-        </TextBox>
+        <SearchBox autoFocus label={t('diary.searchWords')} value={typed} onChangeText={setTyped} />
       </View>
       <QueryState query={query}>
         {() => (
           <ScreenList
             data={found}
-            keyExtractor={({ entry }) => entry.id}
+            keyExtractor={({ record }) => record.id}
             keyboardDismissMode="on-drag"
             ListHeaderComponent={
               <AppText variant="detail" tone="muted" aria-live="polite" style={styles.outcome}>
@@ -58,7 +38,7 @@ export const DiarySearchScreen = () => {
             }
             renderItem={({ item, index }) => (
               <CardSlice isFirst={index === 0} isLast={index === found.length - 1}>
-                <EntryRow entry={item.entry} text={excerpt(item)} />
+                <EntryRow entry={item.record} text={excerpt(item)} />
               </CardSlice>
             )}
           />

@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, DeleteButton, HistoryLine, PhotoMosaic } from '../../components/index.js';
 import { SPACE } from '../../constants/theme.js';
 import { useAttempt } from '../../hooks/useAttempt.js';
+import { useDeletion } from '../../hooks/useDeletion.js';
 import { usePermission, useWrites } from '../../hooks/useWrites.js';
 import { EntryHeading } from './EntryHeading.js';
 import { EntryShares } from './EntryShares.js';
-import { useDeletion } from './useDeletion.js';
 
 /** All of an entry that stands above its comments. */
 export const EntryBody = ({ entry }) => {

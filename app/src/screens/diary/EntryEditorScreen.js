@@ -12,10 +12,10 @@ import {
   TextField,
 } from '../../components/index.js';
 import { useToday } from '../../hooks/useClock.js';
+import { useDeletion } from '../../hooks/useDeletion.js';
 import { useDraftEditor } from '../../hooks/useDraftEditor.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useFieldWords } from '../../hooks/useFieldWords.js';
-import { useDeletion } from './useDeletion.js';
 
 const EntryForm = ({ entry, childId }) => {
   const { t } = useTranslation();

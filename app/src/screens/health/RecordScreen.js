@@ -8,8 +8,8 @@ import {
   ScreenFrame,
   ScreenScroll,
 } from '../../components/index.js';
+import { useDeletion } from '../../hooks/useDeletion.js';
 import { usePermission } from '../../hooks/useWrites.js';
-import { useDeletion } from '../diary/useDeletion.js';
 
 const Details = ({ type, record, title, editor, editLabel, children }) => {
   const navigation = useNavigation();

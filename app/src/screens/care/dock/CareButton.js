@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 2,
   },
-  caption: { minHeight: 2 * TYPE.tab.lineHeight, marginHorizontal: -3 },
+  caption: { minHeight: 2 * TYPE.tab.lineHeight, marginHorizontal: -1 },
 });

@@ -11,20 +11,17 @@ const fold = (text) =>
     .replace(/[‘’]/g, "'")
     .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KANA_DISTANCE));
 
-/** Folds a diary once, so that each keystroke of a search only compares. */
-export function indexDiary(entries, comments) {
-  const textsOf = new Map(entries.map(({ id, text }) => [id, [text]]));
-  for (const { entryId, text } of comments) textsOf.get(entryId)?.push(text);
-  return entries.map((entry) => {
-    const text = textsOf.get(entry.id).join('\n');
-    return { entry, text, folded: fold(text) };
+/** Folds each record's text once, so that each keystroke of a search only compares. */
+export const indexRecords = (records, textsOf) =>
+  records.map((record) => {
+    const text = textsOf(record).join('\n');
+    return { record, text, folded: fold(text) };
   });
-}
 
 const wordsOf = (query) => fold(query).split(/\s+/).filter(Boolean);
 
-/** The items of an index whose entry and comments, between them, hold every word of `query`. */
-export function searchDiary(index, query) {
+/** The items of an index that hold every word of `query`. */
+export function searchIndex(index, query) {
   const words = wordsOf(query);
   if (words.length === 0) return [];
   return index.filter(({ folded }) => words.every((word) => folded.includes(word)));

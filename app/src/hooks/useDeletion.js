@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { usePermission, useWrites } from '../../hooks/useWrites.js';
+import { usePermission, useWrites } from './useWrites.js';
 
-/** A DeleteButton's props for an entry or a comment, if this person may delete it. */
+/** A DeleteButton's props in the words of `records.<type>.deletion`, if this person may. */
 export function useDeletion(type, record) {
   const { t } = useTranslation();
   const writes = useWrites(type);

@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { accessibilityFaults } from '../support/accessibilityFaults.js';
 import { browserPhone } from '../support/browserPhone.js';
 import { serveApp } from '../support/serveApp.js';
 import { startTestServer } from '../support/startTestServer.js';
@@ -37,6 +38,11 @@ export const test = base.extend({
     for (const [at, phone] of phones.entries()) {
       if (testInfo.errors.length > 0)
         await phone.page.screenshot({ path: testInfo.outputPath(`phone-${at}.png`) });
+      // A journey can end while something is fading; the tour checks contrast on settled screens.
+      else
+        phone.errors.push(
+          ...(await accessibilityFaults(phone.page, { without: ['color-contrast'] })),
+        );
       await phone.close();
     }
     expect(phones.flatMap(({ errors }) => errors)).toEqual([]);

@@ -46,7 +46,7 @@ test('in Los Angeles, 1 July lists all of 1 July’s records, and each opens', a
     [/^Follow-up visit/, /A rash/],
     [/A cough/, /A cough/],
     [/First visit to the clinic/, /1 Jul 2025/],
-    [/central incisor/, /1 Jul 2025/],
+    [/came in/, /1 Jul 2025/],
     [/6\.5/, /1 Jul 2025/],
     [/At the beach/, /At the beach/],
     [/^Bath/, /23:30/],

@@ -1,5 +1,6 @@
 import { MINUTE_MS, definitions, isAllowed, plusDays, toInstant } from '@hibinoki/domain';
 
+const MOST_CHILDREN = 3;
 const DATE = '2025-06-10';
 const instantOf = ({ step, skew }) => toInstant(Date.parse(DATE) + (step * 7 + skew) * MINUTE_MS);
 const words =
@@ -65,14 +66,17 @@ async function creation(type, turn) {
 /** Something that this person could do on this phone just now, if there is any such thing. */
 export async function chooseWrite(phone, actor, moment) {
   const { dice } = moment;
-  const some = async (type) => dice.pick(await phone.list({ type, newestFirst: true, limit: 12 }));
+  const { family } = actor;
+  const latest = (type) => phone.list({ type, familyId: family.id, newestFirst: true, limit: 12 });
+  const some = async (type) => (type === 'family' ? family : dice.pick(await latest(type)));
   const turn = { ...moment, some };
   const type = dice.oneIn(100) ? 'child' : dice.pick(OFTEN);
   const op = dice.pick(['create', 'create', 'create', 'create', 'update', 'update', 'delete']);
   const record = await some(type);
   const may = (wanted) => isAllowed({ type, op: wanted, record }, actor);
 
-  if (op === 'create') return may(op) && creation(type, turn);
+  const isFull = type === 'child' && (await latest(type)).length >= MOST_CHILDREN;
+  if (op === 'create') return may(op) && !isFull && creation(type, turn);
   if (record?.type === 'sleep' && dice.oneIn(2)) {
     return { type, op: 'stop', id: record.id, fields: { at: instantOf(turn) } };
   }

@@ -28,6 +28,7 @@ export const ScreenFrame = ({ children, ...header }) => {
 /** A screen's cards, one under another. */
 export const ScreenScroll = ({ as: Scroller = ScrollView, style, ...props }) => (
   <Scroller
+    tabIndex={0}
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={[styles.content, styles.spaced, style]}
     {...props}

@@ -21,9 +21,9 @@ const MIGRATIONS = [
 // one laid over the other.
 const OVERLAY = `
   PRAGMA temp_store = MEMORY;
-  CREATE TEMP TABLE pending AS SELECT * FROM confirmed LIMIT 0;
-  CREATE UNIQUE INDEX temp.pending_ids ON pending (id, type);
-  CREATE TEMP VIEW records AS
+  CREATE TEMP TABLE IF NOT EXISTS pending AS SELECT * FROM confirmed LIMIT 0;
+  CREATE UNIQUE INDEX IF NOT EXISTS temp.pending_ids ON pending (id, type);
+  CREATE TEMP VIEW IF NOT EXISTS records AS
     SELECT * FROM pending WHERE body IS NOT NULL
     UNION ALL
     SELECT * FROM confirmed c WHERE body IS NOT NULL

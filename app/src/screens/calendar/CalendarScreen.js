@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -25,7 +25,9 @@ const MonthAndDay = ({ days, date, onChoose }) => {
   const { name } = useFamily().child;
   // For a moment after a step, the days are still those of the month before.
   const day = days.find((one) => one.date === date) ?? days[0];
-  const rows = rowsOfDay(day);
+  // The grid answers a tap first, and the day's many rows follow.
+  const listed = useDeferredValue(day);
+  const rows = useMemo(() => rowsOfDay(listed), [listed]);
 
   return (
     <ScreenList

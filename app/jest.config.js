@@ -36,4 +36,8 @@ const project = (platform) => ({
   fakeTimers: { enableGlobally: true, doNotFake: ['Date'] },
 });
 
-export default { projects: [project('ios'), project('android')], testTimeout: 60_000 };
+export default {
+  projects: [project('ios'), project('android')],
+  maxWorkers: 2,
+  testTimeout: 60_000,
+};

@@ -1,6 +1,6 @@
 // SQLite runs in memory, and each commit's statements are saved to IndexedDB before it resolves.
 // Opening replays them over the last snapshot. So, as on a phone, a commit costs what it changes.
-import { clear, createStore, promisifyRequest, values } from 'idb-keyval';
+import { clear, createStore, getMany, keys, promisifyRequest } from 'idb-keyval';
 import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 import { sqlConnection } from './sqlConnection.js';
@@ -16,11 +16,12 @@ const change = (journal, work) =>
 
 async function restore(journal) {
   const { Database } = await initSqlJs({ locateFile: () => wasmUrl });
-  const [snapshot, ...commits] = await values(journal);
-  const database = new Database(snapshot);
+  // Chromium caps the size of one read, so each is read alone and the snapshot is a Blob.
+  const [snapshot, ...commits] = await getMany(await keys(journal), journal);
+  const database = new Database(snapshot && new Uint8Array(await snapshot.arrayBuffer()));
   for (const [sql, bound] of commits.flat()) database.run(sql, bound);
   if (!snapshot || commits.length > 0) {
-    await change(journal, (store) => (store.clear(), store.put(database.export(), 0)));
+    await change(journal, (store) => (store.clear(), store.put(new Blob([database.export()]), 0)));
   }
   return database;
 }

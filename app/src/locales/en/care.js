@@ -79,8 +79,6 @@ export default {
     givenBefore: 'Given before',
     lastGiven: 'Last given: {{medicine}}, {{when}}, by {{name}}',
     readOnly: 'Only {{name}}, who logged this, can edit it.',
-    delete: 'Delete this record',
-    deleteQuestion: 'Delete this record?',
     check: {
       short: 'Check',
       sleep: {
@@ -109,6 +107,7 @@ export default {
   records: {
     careEvent: {
       name: 'Care log',
+      deletion: { title: 'Delete this record', question: 'Delete this record?' },
       ops: { stop: 'Woke up', withdrawStop: 'Wake-up undone' },
       fields: {
         type: 'Care',

@@ -21,12 +21,11 @@ export default {
     weightHint: 'Kilograms or grams: 3.2 or 3200',
     anyOne: 'One figure is enough.',
     readOnly: 'Only {{name}}, who recorded this, can change it.',
-    delete: 'Delete this measurement',
-    deleteQuestion: 'Delete this measurement?',
   },
   records: {
     measurement: {
       name: 'Measurement',
+      deletion: { title: 'Delete this measurement', question: 'Delete this measurement?' },
       fields: { date: 'Measured on', weightKg: 'Weight', heightCm: 'Height', headCm: 'Head' },
     },
   },

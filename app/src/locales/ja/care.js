@@ -76,8 +76,6 @@ export default {
     givenBefore: 'これまでのお薬',
     lastGiven: '前回：{{when}} {{medicine}}（{{name}}）',
     readOnly: '編集できるのは、記録した{{name}}だけです。',
-    delete: 'この記録を削除',
-    deleteQuestion: 'この記録を削除しますか？',
     check: {
       short: '要確認',
       sleep: {
@@ -106,6 +104,7 @@ export default {
   records: {
     careEvent: {
       name: 'お世話の記録',
+      deletion: { title: 'この記録を削除', question: 'この記録を削除しますか？' },
       ops: { stop: '起きた', withdrawStop: '「起きた」の取り消し' },
       fields: {
         type: 'お世話',

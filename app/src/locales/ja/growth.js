@@ -21,12 +21,11 @@ export default {
     weightHint: 'kgでもgでも入力できます（3.2、3200）',
     anyOne: 'どれか1つだけでも記録できます。',
     readOnly: '編集できるのは、記録した{{name}}だけです。',
-    delete: 'この計測を削除',
-    deleteQuestion: 'この計測を削除しますか？',
   },
   records: {
     measurement: {
       name: '計測',
+      deletion: { title: 'この計測を削除', question: 'この計測を削除しますか？' },
       fields: { date: '測った日', weightKg: '体重', heightCm: '身長', headCm: '頭囲' },
     },
   },

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AgeDateField, AppText, Card, EditorScreen, HistoryLine } from '../../components/index.js';
 import { useToday } from '../../hooks/useClock.js';
+import { useDeletion } from '../../hooks/useDeletion.js';
 import { useEditor } from '../../hooks/useEditor.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useFieldWords } from '../../hooks/useFieldWords.js';
 import { useWrites } from '../../hooks/useWrites.js';
 import { MeasureField } from './MeasureField.js';
-import { useMeasurementDeletion } from './useMeasurementDeletion.js';
 
 export const MeasurementForm = ({ measurement }) => {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export const MeasurementForm = ({ measurement }) => {
     <EditorScreen
       title={t('records.measurement.name')}
       editor={editor}
-      deletion={useMeasurementDeletion(measurement)}
+      deletion={useDeletion('measurement', measurement)}
     >
       <Card>
         <AgeDateField {...field('date')} min={child.birthDate} />

@@ -10,10 +10,10 @@ import {
   ScreenScroll,
 } from '../../components/index.js';
 import { GROWTH_LOOK } from '../../constants/handbook.js';
+import { useDeletion } from '../../hooks/useDeletion.js';
 import { useMemberName } from '../../hooks/useFamily.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useGrowthWords } from './useGrowthWords.js';
-import { useMeasurementDeletion } from './useMeasurementDeletion.js';
 
 export const OthersMeasurement = ({ measurement }) => {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export const OthersMeasurement = ({ measurement }) => {
   const format = useFormat();
   const words = useGrowthWords();
   const name = useMemberName()(measurement.authorId);
-  const deletion = useMeasurementDeletion(measurement);
+  const deletion = useDeletion('measurement', measurement);
 
   return (
     <ScreenFrame title={t('records.measurement.name')}>

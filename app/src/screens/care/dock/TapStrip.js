@@ -32,7 +32,7 @@ export const TapStrip = ({ event, isWake, onClose }) => {
 
   // Minutes of nursing are more than a tap, so one slip of the thumb must not erase them.
   const question = event.side && {
-    title: t('care.deleteQuestion'),
+    title: t('records.careEvent.deletion.question'),
     message: t('common.deleteMessage'),
     action: t('common.delete'),
     isDestructive: true,

@@ -1,16 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { useCareActions } from '../../../hooks/useCareActions.js';
-import { usePermission } from '../../../hooks/useWrites.js';
+import { useDeletion } from '../../../hooks/useDeletion.js';
 
-/** A DeleteButton's props, for someone who may delete this event. */
+/** Like any record's deletion, except that a sleep first hands its stop to its duplicate. */
 export function useCareDeletion(event) {
-  const { t } = useTranslation();
   const { remove } = useCareActions();
-  const may = usePermission('careEvent');
-  if (!event.id || !may('delete', event)) return null;
-  return {
-    title: t('care.delete'),
-    question: t('care.deleteQuestion'),
-    remove: () => remove(event),
-  };
+  const deletion = useDeletion('careEvent', event.id && event);
+  return deletion && { ...deletion, remove: () => remove(event) };
 }

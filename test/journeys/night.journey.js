@@ -79,7 +79,7 @@ test('two parents get through a night, one of them with no signal for part of it
   await mother.pick('Woke up, time', '05:50');
   await mother.tap('Save');
   await mother.item('care-event').filter({ hasText: 'Formula' }).click();
-  await expect(mother.text('Only Ken, who logged this, can edit it.')).toBeVisible();
+  await expect(mother.text('Only Ken, who recorded this, can edit it.')).toBeVisible();
   await mother.tap('Back');
   await expect(mother.text('Check')).toBeHidden();
 

@@ -4,8 +4,10 @@ import { useColors } from '../hooks/useColors.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 
+const iconOf = (tone) => (tone === 'red' ? 'alert-circle-outline' : 'information-outline');
+
 /** A note on a tint. A red one is announced. `children` are its actions. */
-export const Banner = ({ text, tone = 'blue', icon = 'information-outline', children }) => (
+export const Banner = ({ text, tone = 'blue', icon = iconOf(tone), children }) => (
   <View style={[styles.banner, { backgroundColor: useColors().tint[tone] }]}>
     <View style={styles.line}>
       <Icon name={icon} tone={tone} size={20} />

@@ -9,7 +9,7 @@ export const DraftBanner = ({ draft: { isKept, isRestored, startAfresh } }) => {
   const { t } = useTranslation();
   const attempt = useAttempt();
   const question = useDiscardQuestion();
-  if (!isKept) return <Banner tone="red" icon="alert-circle-outline" text={t('drafts.notKept')} />;
+  if (!isKept) return <Banner tone="red" text={t('drafts.notKept')} />;
   return (
     isRestored && (
       <Banner icon="pencil-outline" text={t('drafts.restored')}>

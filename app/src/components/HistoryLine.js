@@ -5,7 +5,7 @@ import { useToday } from '../hooks/useClock.js';
 import { useMemberName } from '../hooks/useFamily.js';
 import { useFormat } from '../hooks/useFormat.js';
 import { AppButton } from './AppButton.js';
-import { AppText } from './AppText.js';
+import { Aside } from './Aside.js';
 import { Banner } from './Banner.js';
 import { FieldValues } from './FieldValues.js';
 
@@ -21,13 +21,14 @@ export const HistoryLine = ({ type, record, onRestore }) => {
   const told = (key, { by, at }) => t(key, { name: nameOf(by), when: format.moment(at, today) });
   const lastEdit = record.history.at(-1);
   const collision = record.history.findLast(({ replaced }) => replaced);
+  const stamps = [
+    told('history.written', { by: record.authorId, at: record.createdAt }),
+    lastEdit && told('history.edited', lastEdit),
+  ];
 
   return (
     <View style={styles.lines}>
-      <AppText variant="detail" tone="muted" style={styles.stamps}>
-        {told('history.written', { by: record.authorId, at: record.createdAt })}
-        {lastEdit && `\n${told('history.edited', lastEdit)}`}
-      </AppText>
+      <Aside text={stamps.filter(Boolean).join('\n')} />
       {collision && (
         <Banner tone="amber" icon="history" text={told('history.collided', collision)}>
           <FieldValues type={type} values={collision.replaced} showsEmpty />
@@ -44,7 +45,4 @@ export const HistoryLine = ({ type, record, onRestore }) => {
   );
 };
 
-const styles = StyleSheet.create({
-  lines: { gap: SPACE.sm },
-  stamps: { paddingHorizontal: SPACE.xs },
-});
+const styles = StyleSheet.create({ lines: { gap: SPACE.sm } });

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useRecord } from '../hooks/useRecords.js';
 import { EmptyState } from './EmptyState.js';
 import { QueryState } from './QueryState.js';
-import { ScreenFrame, ScreenScroll } from './ScreenFrame.js';
+import { ScreenScroll } from './ScreenBody.js';
+import { ScreenFrame } from './ScreenFrame.js';
 
 /**
  * Draws the screen `children(record)` once the record is read, or says that it is gone. An editor

@@ -1,9 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { use } from 'react';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN, SPACE } from '../constants/theme.js';
+import { COLUMN } from '../constants/theme.js';
 import { useColors } from '../hooks/useColors.js';
 import { ScreenHeader } from './ScreenHeader.js';
 
@@ -25,35 +25,7 @@ export const ScreenFrame = ({ children, ...header }) => {
   );
 };
 
-/** A screen's cards, one under another. */
-export const ScreenScroll = ({ as: Scroller = ScrollView, style, ...props }) => (
-  <Scroller
-    tabIndex={0}
-    keyboardShouldPersistTaps="handled"
-    contentContainerStyle={[styles.content, styles.spaced, style]}
-    {...props}
-  />
-);
-
-/** A screen's virtual list of records. `spaced` suits whole cards; leave it off for CardSlices. */
-export const ScreenList = ({ spaced, ...props }) => (
-  <FlatList
-    keyboardShouldPersistTaps="handled"
-    contentContainerStyle={[styles.content, spaced && styles.spaced]}
-    ListHeaderComponentStyle={[styles.spaced, !spaced && styles.header]}
-    {...props}
-  />
-);
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, ...COLUMN },
-  content: {
-    flexGrow: 1,
-    paddingHorizontal: SPACE.lg,
-    paddingTop: SPACE.xs,
-    paddingBottom: SPACE.lg,
-  },
-  spaced: { gap: SPACE.md },
-  header: { marginBottom: SPACE.md },
 });

@@ -1,7 +1,8 @@
 import { addressWrite } from '@hibinoki/domain';
 import { useRecord } from '../hooks/useRecords.js';
 import { QueryState } from './QueryState.js';
-import { ScreenFrame, ScreenScroll } from './ScreenFrame.js';
+import { ScreenScroll } from './ScreenBody.js';
+import { ScreenFrame } from './ScreenFrame.js';
 
 /** Draws the screen `children(record)` once a slot is read. The record of an unused slot is null. */
 export const SlotGate = ({ type, slot, title, children }) => {

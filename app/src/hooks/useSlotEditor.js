@@ -30,8 +30,7 @@ export function useSlotEditor({ type, slot, record, schema, suggested, asForm = 
     editor,
     history: seen && { type, record: seen, onRestore: (values) => editor.fill(asForm(values)) },
     deletion: !isEmpty && {
-      title: t(`records.${type}.delete`),
-      question: t(`records.${type}.deleteQuestion`),
+      ...t(`records.${type}.deletion`, { returnObjects: true }),
       remove: () => save(fieldsOf(null)),
     },
   };

@@ -1,6 +1,5 @@
 // The screen map. A feature lists `inTabs` the screens that keep the tab bar, and under `full`
 // those that cover it: editors and whatever else needs the keyboard or the whole screen.
-import { PhotoViewerScreen } from '../components/index.js';
 import { CalendarScreen } from './calendar/CalendarScreen.js';
 import { LogScreen, careScreens } from './care/index.js';
 import { clinicScreens } from './clinics/index.js';
@@ -14,13 +13,12 @@ import { HomeScreen } from './home/HomeScreen.js';
 import { moreScreens } from './more/index.js';
 import { MoreScreen } from './more/MoreScreen.js';
 import { photobookScreens } from './photobook/index.js';
+import { photoScreens } from './photos/index.js';
 import { reminderScreens } from './reminders/index.js';
 import { syncScreens } from './sync/index.js';
 import { teethScreens } from './teeth/index.js';
 import { vaccineScreens } from './vaccines/index.js';
 import { visitScreens } from './visits/index.js';
-
-const photoScreens = { full: { PhotoViewer: PhotoViewerScreen } };
 
 const FEATURES = [
   careScreens,

@@ -49,7 +49,7 @@ export const PhotosField = ({ name, purpose, limits, ...frame }) => {
       {trouble && (
         <Banner
           tone="red"
-          icon="alert-circle-outline"
+
           text={t(`photos.trouble.${trouble}`, { ...limits })}
         >
           {trouble === 'denied' && (

@@ -78,7 +78,6 @@ export default {
       'This is only a record. For how much and how often, follow the doctor or pharmacist.',
     givenBefore: 'Given before',
     lastGiven: 'Last given: {{medicine}}, {{when}}, by {{name}}',
-    readOnly: 'Only {{name}}, who logged this, can edit it.',
     check: {
       short: 'Check',
       sleep: {

@@ -59,8 +59,10 @@ export default {
     edited: 'Edited by {{name}}, {{when}}',
     collided: 'Two edits crossed. The one by {{name}} ({{when}}) replaced this:',
     restore: 'Bring this back',
+    readOnly: 'Only {{name}}, who recorded this, can edit it.',
   },
   drafts: {
+    resume: 'Continue your draft',
     restored: 'This is the draft that you left.',
     discard: 'Discard the draft',
     notKept: 'Your draft could not be kept on this phone. Check that it has free space.',

@@ -8,7 +8,6 @@ export default {
     deleted: 'The entry has been deleted.',
     about: 'About',
     textPrompt: 'What would you like to remember?',
-    continueDraft: 'Continue your draft',
     empty: 'No entries yet',
     emptyHint: 'A photo and one line is plenty. Everyone in the family will see it.',
     filter: 'Entries to show',

@@ -20,7 +20,6 @@ export default {
     credit: 'Adapted from the Children and Families Agency’s 2023 growth survey',
     weightHint: 'Kilograms or grams: 3.2 or 3200',
     anyOne: 'One figure is enough.',
-    readOnly: 'Only {{name}}, who recorded this, can change it.',
   },
   records: {
     measurement: {

@@ -56,8 +56,7 @@ export default {
     handbookRecord: {
       name: 'Handbook',
       ops: { create: 'Handbook' },
-      delete: 'Delete this record',
-      deleteQuestion: 'Delete what is recorded for this item?',
+      deletion: { title: 'Delete this record', question: 'Delete what is recorded for this item?' },
       fields: {
         itemId: 'Item',
         achievedOn: 'Date',

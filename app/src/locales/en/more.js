@@ -46,16 +46,6 @@ export default {
           'A deleted record is erased at once, and its photos after about three months. Deleting a family erases its records and photos at once.',
       },
       sources: 'Sources',
-      vaccines: 'Vaccinations',
-      handbook: {
-        title: 'Handbook',
-        detail:
-          'Based on the 2023 form of Japan’s Maternal and Child Health Handbook, with its known later additions. Clinics still ask for the paper book.',
-      },
-      growth: {
-        title: 'Growth curves',
-        detail: 'Adapted from the Children and Families Agency’s 2023 growth survey.',
-      },
       font: {
         title: 'Typeface',
         detail:

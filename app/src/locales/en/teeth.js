@@ -37,8 +37,7 @@ export default {
     tooth: {
       name: 'Tooth',
       ops: { create: 'Tooth' },
-      delete: 'Delete these dates',
-      deleteQuestion: 'Delete this tooth’s dates?',
+      deletion: { title: 'Delete these dates', question: 'Delete this tooth’s dates?' },
       fields: { position: 'Tooth', eruptedOn: 'Came in on', replacedOn: 'Replaced on' },
       values: {
         position: toothNames(({ jaw, side, letter }) => `${bearings[jaw]} ${side} ${letter}`),

@@ -9,7 +9,6 @@ export default {
     followUpSaved: 'The follow-up is saved in Visits.',
     followUpOn: 'Follow-up, {{date}}',
     edit: 'Edit the visit',
-    continueDraft: 'Continue your draft',
     empty: 'No visits yet',
     emptyHint: 'The date and one symptom are enough. The rest can wait until you are home.',
     search: 'Search visits',

@@ -75,7 +75,6 @@ export default {
     medicineHint: '記録のための欄です。量や間隔は、医師・薬剤師の指示に従ってください。',
     givenBefore: 'これまでのお薬',
     lastGiven: '前回：{{when}} {{medicine}}（{{name}}）',
-    readOnly: '編集できるのは、記録した{{name}}だけです。',
     check: {
       short: '要確認',
       sleep: {

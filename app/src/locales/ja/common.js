@@ -55,8 +55,10 @@ export default {
     edited: '{{when}}に{{name}}が編集',
     collided: '編集が重なりました。{{name}}の編集（{{when}}）で、次の内容が上書きされています。',
     restore: 'この内容に戻す',
+    readOnly: '編集できるのは、記録した{{name}}だけです。',
   },
   drafts: {
+    resume: '下書きの続きを書く',
     restored: '書きかけの下書きを開きました。',
     discard: '下書きを破棄',
     notKept: '下書きを保存できませんでした。端末の空き容量を確認してください。',

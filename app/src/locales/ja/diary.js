@@ -8,7 +8,6 @@ export default {
     deleted: '日記は削除されました。',
     about: 'だれの日記？',
     textPrompt: 'どんな一日でしたか？',
-    continueDraft: '下書きの続きを書く',
     empty: 'まだ日記がありません',
     emptyHint: '写真1枚とひとことで十分です。家族みんなに届きます。',
     filter: '表示する日記',

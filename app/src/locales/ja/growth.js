@@ -20,7 +20,6 @@ export default {
     credit: '出典：こども家庭庁「令和5年乳幼児身体発育調査」を加工して作成',
     weightHint: 'kgでもgでも入力できます（3.2、3200）',
     anyOne: 'どれか1つだけでも記録できます。',
-    readOnly: '編集できるのは、記録した{{name}}だけです。',
   },
   records: {
     measurement: {

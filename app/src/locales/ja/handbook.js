@@ -55,8 +55,7 @@ export default {
     handbookRecord: {
       name: '母子手帳',
       ops: { create: '母子手帳の記録' },
-      delete: 'この記録を削除',
-      deleteQuestion: 'この項目の記録を削除しますか？',
+      deletion: { title: 'この記録を削除', question: 'この項目の記録を削除しますか？' },
       fields: {
         itemId: '項目',
         achievedOn: '日付',

@@ -46,16 +46,6 @@ export default {
           '削除した記録はすぐに、その写真は約3か月後に消去します。家族を削除すると、記録も写真もすぐに消去します。',
       },
       sources: '出典',
-      vaccines: '予防接種',
-      handbook: {
-        title: '母子手帳',
-        detail:
-          '2023年版の母子健康手帳の様式をもとに、その後の追加で確認できたものを加えています。健診や受診には、紙の母子手帳をお持ちください。',
-      },
-      growth: {
-        title: '成長曲線',
-        detail: '出典：こども家庭庁「令和5年乳幼児身体発育調査」を加工して作成',
-      },
       font: {
         title: 'フォント',
         detail: 'M PLUS Rounded 1c © The M+ FONTS Project Authors（SIL Open Font License 1.1）',

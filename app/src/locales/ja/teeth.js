@@ -35,8 +35,7 @@ export default {
     tooth: {
       name: '歯',
       ops: { create: '歯の記録' },
-      delete: 'この歯の記録を削除',
-      deleteQuestion: 'この歯の記録を削除しますか？',
+      deletion: { title: 'この歯の記録を削除', question: 'この歯の記録を削除しますか？' },
       fields: { position: '歯', eruptedOn: '生えた日', replacedOn: '生えかわった日' },
       values: {
         position: toothNames(({ jaw, side, letter }) => bearings[side] + bearings[jaw] + letter),

@@ -8,7 +8,6 @@ export default {
     followUpSaved: '再診を、受診の一覧に保存しました。',
     followUpOn: '再診 {{date}}',
     edit: '受診の記録を編集',
-    continueDraft: '下書きの続きを書く',
     empty: 'まだ受診の記録はありません',
     emptyHint: '日付と症状だけで保存できます。くわしいことは、帰ってからでも大丈夫です。',
     search: '受診の記録を検索',

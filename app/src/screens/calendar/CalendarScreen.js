@@ -1,16 +1,14 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   AppButton,
   AppText,
+  AsideHeading,
   Card,
-  CardSlice,
   QueryState,
   ScreenFrame,
-  ScreenList,
+  ScreenRows,
 } from '../../components/index.js';
-import { SPACE } from '../../constants/theme.js';
 import { useCalendarMonth } from '../../hooks/useCalendarMonth.js';
 import { useToday } from '../../hooks/useClock.js';
 import { useFamily } from '../../hooks/useFamily.js';
@@ -30,20 +28,14 @@ const MonthAndDay = ({ days, date, onChoose }) => {
   const rows = useMemo(() => rowsOfDay(listed), [listed]);
 
   return (
-    <ScreenList
+    <ScreenRows
       data={rows}
       initialNumToRender={4}
-      renderItem={({ item, index }) => (
-        <CardSlice isFirst={index === 0} isLast={index === rows.length - 1}>
-          {item}
-        </CardSlice>
-      )}
+      renderRow={(row) => row}
       ListHeaderComponent={
         <>
           <MonthCard days={days} date={day.date} onChoose={onChoose} />
-          <AppText bold role="heading" aria-level={2} style={styles.day}>
-            {format.facts(format.dateSeenFrom(day.date, today), name)}
-          </AppText>
+          <AsideHeading text={format.facts(format.dateSeenFrom(day.date, today), name)} />
         </>
       }
       ListEmptyComponent={
@@ -75,5 +67,3 @@ export const CalendarScreen = () => {
     </ScreenFrame>
   );
 };
-
-const styles = StyleSheet.create({ day: { paddingHorizontal: SPACE.xs } });

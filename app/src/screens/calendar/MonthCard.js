@@ -2,7 +2,7 @@ import { CALENDAR_DOTS, datesBetween, periodOf, plusMonths } from '@hibinoki/dom
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
-import { AppText, Card, Stepper, ZoneNote } from '../../components/index.js';
+import { AppText, Card, Legend, Stepper, ZoneNote } from '../../components/index.js';
 import { SPACE } from '../../constants/theme.js';
 import { useToday } from '../../hooks/useClock.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -69,16 +69,12 @@ export const MonthCard = ({ days, date, onChoose }) => {
         markedDates={Object.fromEntries(days.map((day) => [day.date, markingOf(day)]))}
         onDayPress={({ dateString }) => onChoose(dateString)}
       />
-      <View aria-hidden style={styles.legend}>
-        {Object.keys(CALENDAR_DOTS).map((dot) => (
-          <View key={dot} style={styles.entry}>
-            <Dot kind={dot} size={8} />
-            <AppText variant="chip" tone="muted">
-              {t(`calendar.dots.${dot}`)}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      <Legend
+        entries={Object.keys(CALENDAR_DOTS).map((dot) => ({
+          mark: <Dot kind={dot} size={8} />,
+          text: t(`calendar.dots.${dot}`),
+        }))}
+      />
       <ZoneNote />
     </Card>
   );
@@ -88,6 +84,4 @@ const styles = StyleSheet.create({
   grid: { marginHorizontal: -SPACE.lg },
   weekdays: { flexDirection: 'row', paddingVertical: SPACE.xs },
   weekday: { flex: 1 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACE.md },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/index.js';
+import { VACCINE_LOOK } from '../../constants/health.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useVaccineWords } from '../vaccines/useVaccineWords.js';
 
@@ -10,7 +11,7 @@ export const AppointmentRow = ({ appointment: { date, time, doses } }) => {
   const format = useFormat();
   return (
     <Row
-      icon="needle"
+      {...VACCINE_LOOK}
       title={format.facts(t('calendar.appointment'), time && format.clock(time))}
       detail={useVaccineWords().doses(doses)}
       onPress={() => navigation.navigate('Appointment', { date })}
@@ -23,7 +24,7 @@ export const GivenDoseRow = ({ dose }) => {
   const navigation = useNavigation();
   return (
     <Row
-      icon="needle"
+      {...VACCINE_LOOK}
       title={useVaccineWords().dose(dose)}
       detail={t('calendar.doseGiven')}
       onPress={() => navigation.navigate('DoseEditor', { id: dose.id })}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Figure, FigureRow } from '../../components/index.js';
 import { useNow } from '../../hooks/useClock.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { toTenths } from '../../utils/toTenths.js';
 import { useCareWords } from './useCareWords.js';
 
 const MANY_HOURS = 100 * 60;
@@ -16,8 +17,7 @@ export const TotalsRow = ({ totals, openSleep, testPrefix = 'total' }) => {
   const now = useNow();
   const { feeds, amountMl, nursingMinutes, diapers, wet, dirty, sleepMinutes } = totals;
 
-  const count = (value) => Math.round(value * 10) / 10;
-  const times = (value) => [{ value: count(value), unit: t('care.timesUnit') }];
+  const times = (value) => [{ value: toTenths(value), unit: t('care.timesUnit') }];
   const step = sleepMinutes < MANY_HOURS ? 1 : 60;
 
   return (
@@ -41,8 +41,8 @@ export const TotalsRow = ({ totals, openSleep, testPrefix = 'total' }) => {
         detail={
           wet + dirty > 0 &&
           lines(
-            t('care.totals.wet', { value: count(wet) }),
-            t('care.totals.dirty', { value: count(dirty) }),
+            t('care.totals.wet', { value: toTenths(wet) }),
+            t('care.totals.dirty', { value: toTenths(dirty) }),
           )
         }
       />

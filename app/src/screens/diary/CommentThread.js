@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GiftedChat, disableMaintenanceNotice } from 'react-native-gifted-chat';
-import { AppText } from '../../components/index.js';
+import { Aside, AsideHeading } from '../../components/index.js';
 import { SPACE } from '../../constants/theme.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useRecords } from '../../hooks/useRecords.js';
@@ -36,9 +36,11 @@ export const CommentThread = ({ entry, header }) => {
   const heading = (
     <>
       {header}
-      <AppText bold={count > 0} tone={count > 0 ? 'ink' : 'muted'} style={styles.count}>
-        {count > 0 ? t('comments.count', { count }) : t('comments.none')}
-      </AppText>
+      {count > 0 ? (
+        <AsideHeading text={t('comments.count', { count })} style={styles.count} />
+      ) : (
+        <Aside text={t('comments.none')} style={styles.count} />
+      )}
     </>
   );
 
@@ -81,5 +83,5 @@ export const CommentThread = ({ entry, header }) => {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
-  count: { marginTop: SPACE.lg, paddingHorizontal: SPACE.xs },
+  count: { marginTop: SPACE.lg },
 });

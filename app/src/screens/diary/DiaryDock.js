@@ -1,21 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AppButton } from '../../components/index.js';
-import { SPACE } from '../../constants/theme.js';
+import { AppButton, ScreenFoot } from '../../components/index.js';
 
 /** Takes the care bar's place on Home until the birth. */
 export const DiaryDock = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <AppButton
-      icon="pencil-outline"
-      title={t('diary.write')}
-      style={styles.dock}
-      onPress={() => navigation.navigate('EntryEditor')}
-    />
+    <ScreenFoot>
+      <AppButton
+        icon="pencil-outline"
+        title={t('diary.write')}
+        onPress={() => navigation.navigate('EntryEditor')}
+      />
+    </ScreenFoot>
   );
 };
-
-const styles = StyleSheet.create({ dock: { margin: SPACE.lg, marginTop: SPACE.sm } });

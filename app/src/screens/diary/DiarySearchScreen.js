@@ -1,14 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  AppText,
-  CardSlice,
-  QueryState,
-  ScreenFrame,
-  ScreenList,
-  SearchBox,
-} from '../../components/index.js';
+import { Aside, QueryState, ScreenFrame, ScreenRows, SearchBox } from '../../components/index.js';
 import { SPACE } from '../../constants/theme.js';
 import { useDiarySearch } from '../../hooks/useDiary.js';
 import { EntryRow } from './EntryRow.js';
@@ -27,20 +20,14 @@ export const DiarySearchScreen = () => {
       </View>
       <QueryState query={query}>
         {() => (
-          <ScreenList
+          <ScreenRows
             data={found}
             keyExtractor={({ record }) => record.id}
             keyboardDismissMode="on-drag"
             ListHeaderComponent={
-              <AppText variant="detail" tone="muted" aria-live="polite" style={styles.outcome}>
-                {typed.trim() ? outcome : t('diary.searchHint')}
-              </AppText>
+              <Aside aria-live="polite" text={typed.trim() ? outcome : t('diary.searchHint')} />
             }
-            renderItem={({ item, index }) => (
-              <CardSlice isFirst={index === 0} isLast={index === found.length - 1}>
-                <EntryRow entry={item.record} text={excerpt(item)} />
-              </CardSlice>
-            )}
+            renderRow={(match) => <EntryRow entry={match.record} text={excerpt(match)} />}
           />
         )}
       </QueryState>
@@ -50,5 +37,4 @@ export const DiarySearchScreen = () => {
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
-  outcome: { paddingHorizontal: SPACE.xs },
 });

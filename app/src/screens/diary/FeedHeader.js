@@ -56,12 +56,7 @@ export const FeedHeader = ({ view: { childId, month, isNewOnly }, onView, onWrit
       )}
       {draft && (
         <CardList>
-          <Row
-            icon="pencil-outline"
-            tone="amber"
-            title={t('diary.continueDraft')}
-            onPress={onWrite}
-          >
+          <Row icon="pencil-outline" tone="amber" title={t('drafts.resume')} onPress={onWrite}>
             <Excerpt {...draft} />
           </Row>
         </CardList>

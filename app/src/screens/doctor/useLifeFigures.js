@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { CARE_LOOK } from '../../constants/care.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { toTenths } from '../../utils/toTenths.js';
 import { useCareWords } from '../care/index.js';
-
-const toTenths = (value) => Math.round(value * 10) / 10;
 
 /** The table's columns. `wordsFor(day)` gives a cell's `parts` and `detail`, if they were logged. */
 export function useLifeFigures() {

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
-  CardSlice,
   EmptyState,
   QueryState,
   RoundButton,
   ScreenFrame,
-  ScreenList,
+  ScreenRows,
 } from '../../components/index.js';
 import { GROWTH_LOOK } from '../../constants/handbook.js';
 import { useFamily } from '../../hooks/useFamily.js';
@@ -37,7 +36,7 @@ export const GrowthScreen = () => {
         isBorn && <RoundButton kind="filled" icon="plus" label={t('growth.add')} onPress={add} />
       }
     >
-      <ScreenList
+      <ScreenRows
         data={history}
         ListHeaderComponent={
           <>
@@ -48,11 +47,7 @@ export const GrowthScreen = () => {
         ListEmptyComponent={
           <QueryState query={query}>{() => <EmptyState {...GROWTH_LOOK} {...empty} />}</QueryState>
         }
-        renderItem={({ item, index }) => (
-          <CardSlice isFirst={index === 0} isLast={index === history.length - 1}>
-            <MeasurementRow measurement={item} />
-          </CardSlice>
-        )}
+        renderRow={(measurement) => <MeasurementRow measurement={measurement} />}
       />
     </ScreenFrame>
   );

@@ -1,9 +1,15 @@
 import { sectionsOf } from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
-import { Banner, CardList, QueryState, ScreenFrame, ScreenScroll } from '../../components/index.js';
+import {
+  Aside,
+  Banner,
+  CardList,
+  QueryState,
+  ScreenFrame,
+  ScreenScroll,
+} from '../../components/index.js';
 import { useHandbook } from '../../hooks/useHandbook.js';
 import { ChildLine } from '../health/ChildLine.js';
-import { Aside } from './Aside.js';
 import { ItemLine } from './ItemLine.js';
 import { useHandbookWords } from './useHandbookWords.js';
 

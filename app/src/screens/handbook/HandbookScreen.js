@@ -2,6 +2,7 @@ import { HANDBOOK_EDITION } from '@hibinoki/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
+  Aside,
   Banner,
   CardList,
   QueryState,
@@ -14,7 +15,6 @@ import { useToday } from '../../hooks/useClock.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useHandbook } from '../../hooks/useHandbook.js';
 import { ChildLine } from '../health/ChildLine.js';
-import { Aside } from './Aside.js';
 import { useHandbookWords } from './useHandbookWords.js';
 
 const LOOKS = {

@@ -1,6 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/index.js';
-import { SPACE } from '../../constants/theme.js';
+import { Aside } from '../../components/index.js';
 import { useToday } from '../../hooks/useClock.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -13,11 +11,5 @@ export const ChildLine = ({ childId }) => {
   const all = families.flatMap(({ children }) => children);
   const child = all.find(({ id }) => id === childId) ?? open;
   if (all.length === 1) return null;
-  return (
-    <AppText variant="detail" bold style={styles.line}>
-      {format.facts(child.name, format.age(child, today))}
-    </AppText>
-  );
+  return <Aside bold tone="ink" text={format.facts(child.name, format.age(child, today))} />;
 };
-
-const styles = StyleSheet.create({ line: { paddingHorizontal: SPACE.xs } });

@@ -1,6 +1,6 @@
 import { formValues } from '@hibinoki/domain';
-import { EditorScreen, HistoryLine, QueryState, ScreenFrame } from '../../components/index.js';
-import { useHealthProfile, useHealthProfileEditor } from '../../hooks/useHealthProfile.js';
+import { EditorScreen, HistoryLine, SlotGate } from '../../components/index.js';
+import { useHealthProfileEditor } from '../../hooks/useHealthProfile.js';
 
 const ProfileForm = ({ title, children, ...form }) => {
   const { profile, blank } = form;
@@ -23,12 +23,8 @@ const ProfileForm = ({ title, children, ...form }) => {
 };
 
 /** A screen with a `title` around the fields of a `useHealthProfileEditor`. */
-export const HealthProfileEditor = (props) => {
-  const query = useHealthProfile(props.childId);
-  if (query.data !== undefined) return <ProfileForm {...props} profile={query.data} />;
-  return (
-    <ScreenFrame title={props.title}>
-      <QueryState query={query} />
-    </ScreenFrame>
-  );
-};
+export const HealthProfileEditor = (props) => (
+  <SlotGate type="healthProfile" slot={{ childId: props.childId }} title={props.title}>
+    {(profile) => <ProfileForm {...props} profile={profile} />}
+  </SlotGate>
+);

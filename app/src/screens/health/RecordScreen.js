@@ -1,13 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import {
-  DeleteButton,
-  HistoryLine,
-  RecordGate,
-  RoundButton,
-  ScreenFrame,
-  ScreenScroll,
-} from '../../components/index.js';
+import { DetailsScreen, RecordGate, RoundButton } from '../../components/index.js';
 import { useDeletion } from '../../hooks/useDeletion.js';
 import { usePermission } from '../../hooks/useWrites.js';
 
@@ -18,18 +11,14 @@ const Details = ({ type, record, title, editor, editLabel, children }) => {
   const edit = () => navigation.navigate(editor, { id: record.id });
 
   return (
-    <ScreenFrame
-      title={title}
+    <DetailsScreen
+      {...{ type, record, title, deletion }}
       action={
         may('update', record) && <RoundButton icon="pencil" label={editLabel} onPress={edit} />
       }
     >
-      <ScreenScroll>
-        {children(record)}
-        <HistoryLine {...{ type, record }} />
-        {deletion && <DeleteButton {...deletion} onDeleted={() => navigation.goBack()} />}
-      </ScreenScroll>
-    </ScreenFrame>
+      {children(record)}
+    </DetailsScreen>
   );
 };
 

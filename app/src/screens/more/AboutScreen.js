@@ -1,4 +1,4 @@
-import { SHARE_LIMITS, VACCINE_ADVICE, VACCINE_DATA } from '@hibinoki/domain';
+import { HANDBOOK_EDITION, SHARE_LIMITS } from '@hibinoki/domain';
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
@@ -6,27 +6,19 @@ import mark from '../../../assets/mark.png';
 import { AppText, CardList, Icon, Row, ScreenFrame, ScreenScroll } from '../../components/index.js';
 import { SPACE } from '../../constants/theme.js';
 import { useAttempt } from '../../hooks/useAttempt.js';
-import { useFormat } from '../../hooks/useFormat.js';
 import { useDevice } from '../../hooks/useServices.js';
+import { useVaccineStanding } from '../vaccines/useVaccineStanding.js';
 
 const PRIVACY = ['server', 'readers', 'phone', 'crashes', 'erasing'];
 const FONT_LICENCE = 'https://openfontlicense.org';
 
 export const AboutScreen = () => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { appVersion } = useDevice();
-  const format = useFormat();
+  const { basis, asOf, review } = useVaccineStanding();
   const attempt = useAttempt();
   const passage = (name) =>
     t(`more.about.${name}`, { returnObjects: true, days: SHARE_LIMITS.days });
-  const { reviewer, reviewedOn } = VACCINE_DATA.review;
-  const vaccineFacts = [
-    VACCINE_ADVICE.basis[i18n.language],
-    t('vaccines.sheet.asOf', { date: format.date(VACCINE_DATA.asOf, 'asOf') }),
-    reviewer
-      ? t('vaccines.sheet.reviewed', { reviewer, date: format.date(reviewedOn, 'asOf') })
-      : t('vaccines.sheet.notReviewed'),
-  ];
 
   return (
     <ScreenFrame title={t('more.about.title')}>
@@ -44,9 +36,12 @@ export const AboutScreen = () => {
           ))}
         </CardList>
         <CardList title={t('more.about.sources')}>
-          <Row title={t('more.about.vaccines')} detail={vaccineFacts.join(t('time.between'))} />
-          <Row {...passage('handbook')} />
-          <Row {...passage('growth')} />
+          <Row title={t('vaccines.title')} detail={[basis, asOf, review].join(t('time.between'))} />
+          <Row
+            title={t('handbook.title')}
+            detail={t('handbook.edition', { year: HANDBOOK_EDITION })}
+          />
+          <Row title={t('growth.title')} detail={t('growth.credit')} />
           <Row
             role="link"
             {...passage('font')}

@@ -4,13 +4,13 @@ import {
   AppButton,
   EmptyState,
   QueryState,
+  ScreenFoot,
   ScreenFrame,
   ScreenScroll,
 } from '../../components/index.js';
 import { DIARY_LOOK } from '../../constants/diary.js';
 import { useBookDraft, useDiaryPhotos } from '../../hooks/usePhotobook.js';
 import { usePrompts } from '../../hooks/useServices.js';
-import { Foot } from './Foot.js';
 import { PickerGrid } from './PickerGrid.js';
 
 export const BookPickerScreen = ({ navigation }) => {
@@ -53,7 +53,7 @@ export const BookPickerScreen = ({ navigation }) => {
                 onTap={tap}
                 onEndReached={showMore}
               />
-              <Foot
+              <ScreenFoot
                 note={t(missing ? 'photobook.missing' : 'photobook.full', { ...BOOK, missing })}
               >
                 <AppButton
@@ -61,7 +61,7 @@ export const BookPickerScreen = ({ navigation }) => {
                   disabled={picked === 0}
                   onPress={() => navigation.navigate('BookPreview')}
                 />
-              </Foot>
+              </ScreenFoot>
             </>
           )
         }

@@ -4,6 +4,7 @@ import {
   AppButton,
   AppText,
   ButtonRow,
+  ScreenFoot,
   ScreenFrame,
   ScreenScroll,
   Touchable,
@@ -11,7 +12,6 @@ import {
 import { useFormat } from '../../hooks/useFormat.js';
 import { useBookDraft } from '../../hooks/usePhotobook.js';
 import { CheckoutFoot } from './CheckoutFoot.js';
-import { Foot } from './Foot.js';
 import { PagesCard } from './PagesCard.js';
 import { Page } from './Spread.js';
 
@@ -60,7 +60,7 @@ export const BookPreviewScreen = ({ navigation }) => {
         </PagesCard>
       </ScreenScroll>
       {chosen ? (
-        <Foot note={t('photobook.swapWith', { number: pages.indexOf(chosen) + 1 })}>
+        <ScreenFoot note={t('photobook.swapWith', { number: pages.indexOf(chosen) + 1 })}>
           <ButtonRow>
             <AppButton kind="card" title={t('common.cancel')} onPress={() => setChosenKey(null)} />
             <AppButton
@@ -70,7 +70,7 @@ export const BookPreviewScreen = ({ navigation }) => {
               onPress={() => toggle(chosen)}
             />
           </ButtonRow>
-        </Foot>
+        </ScreenFoot>
       ) : (
         <CheckoutFoot book={book} onOrdered={showOrder} />
       )}

@@ -1,8 +1,7 @@
 import { BOOK } from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
-import { AppButton } from '../../components/index.js';
+import { AppButton, ScreenFoot } from '../../components/index.js';
 import { useCheckout, useOffer } from '../../hooks/useOrders.js';
-import { Foot } from './Foot.js';
 
 /** The way to pay for a `book`, new or already ordered, or what stands in that way. */
 export const CheckoutFoot = ({ book, onOrdered }) => {
@@ -18,7 +17,7 @@ export const CheckoutFoot = ({ book, onOrdered }) => {
   ];
 
   return (
-    <Foot note={notes.find(Boolean)}>
+    <ScreenFoot note={notes.find(Boolean)}>
       <AppButton
         icon="open-in-new"
         title={t('photobook.checkOut')}
@@ -26,6 +25,6 @@ export const CheckoutFoot = ({ book, onOrdered }) => {
         isBusy={isBusy}
         onPress={checkOut}
       />
-    </Foot>
+    </ScreenFoot>
   );
 };

@@ -1,15 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
-  AppText,
+  AsideHeading,
   CardList,
-  CardSlice,
   QueryState,
   Row,
   ScreenFrame,
-  ScreenList,
+  ScreenRows,
 } from '../../components/index.js';
-import { SPACE } from '../../constants/theme.js';
 import { useOrders } from '../../hooks/useOrders.js';
 import { OrderRow } from './OrderRow.js';
 import { ProductCard } from './ProductCard.js';
@@ -22,14 +19,12 @@ export const PhotobookScreen = ({ navigation }) => {
     <ScreenFrame title={t('photobook.title')}>
       <QueryState query={query}>
         {(orders) => (
-          <ScreenList
+          <ScreenRows
             data={orders}
             ListHeaderComponent={
               <>
                 <ProductCard />
-                <AppText bold role="heading" aria-level={2} style={styles.heading}>
-                  {t('orders.title')}
-                </AppText>
+                <AsideHeading text={t('orders.title')} />
               </>
             }
             ListEmptyComponent={
@@ -42,13 +37,11 @@ export const PhotobookScreen = ({ navigation }) => {
                 />
               </CardList>
             }
-            renderItem={({ item, index }) => (
-              <CardSlice isFirst={index === 0} isLast={index === orders.length - 1}>
-                <OrderRow
-                  order={item}
-                  onPress={() => navigation.navigate('Order', { id: item.id })}
-                />
-              </CardSlice>
+            renderRow={(order) => (
+              <OrderRow
+                order={order}
+                onPress={() => navigation.navigate('Order', { id: order.id })}
+              />
             )}
           />
         )}
@@ -56,5 +49,3 @@ export const PhotobookScreen = ({ navigation }) => {
     </ScreenFrame>
   );
 };
-
-const styles = StyleSheet.create({ heading: { marginTop: SPACE.sm, paddingHorizontal: SPACE.xs } });

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppDialog, Row } from '../../components/index.js';
+import { VACCINE_LOOK } from '../../constants/health.js';
 import { useToday } from '../../hooks/useClock.js';
 import { useDoseRecords } from '../../hooks/useVaccinations.js';
 import { CopyRow } from './CopyRow.js';
@@ -31,7 +32,7 @@ export const AddVaccineDialog = ({ onDismiss }) => {
         {dosesToAdd(child, records, today).map((dose) => (
           <Row
             key={dose.key}
-            icon="needle"
+            {...VACCINE_LOOK}
             title={words.dose(dose)}
             detail={t(`vaccines.categories.${vaccineOf(dose.vaccineCode)?.category ?? 'custom'}`)}
             onPress={() => setChosen(dose)}

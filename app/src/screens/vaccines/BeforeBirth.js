@@ -1,6 +1,7 @@
 import { pregnancyVaccine, vaccineWords } from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
 import { CardList, EmptyState, Row } from '../../components/index.js';
+import { VACCINE_LOOK } from '../../constants/health.js';
 import { InfoButton } from './InfoButton.js';
 import { useVaccineWords } from './useVaccineWords.js';
 
@@ -20,7 +21,7 @@ export const BeforeBirth = ({ dueDate }) => {
         />
       </CardList>
       <EmptyState
-        icon="needle"
+        {...VACCINE_LOOK}
         title={t('vaccines.beforeBirth.title')}
         hint={t('vaccines.beforeBirth.hint')}
       />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/index.js';
+import { VACCINE_LOOK } from '../../constants/health.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { DosesCard } from './DosesCard.js';
@@ -24,7 +25,7 @@ export const DoneList = ({ given }) => {
   if (given.length > 0) return given.map((day) => <DoneCard key={day.date} {...day} />);
   return (
     <EmptyState
-      icon="needle"
+      {...VACCINE_LOOK}
       title={t('vaccines.noneDone')}
       hint={t('vaccines.noneDoneHint')}
       action={{ title: t('vaccines.copy.title'), onPress: () => navigation.navigate('CopyDoses') }}

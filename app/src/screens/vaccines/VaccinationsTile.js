@@ -1,5 +1,6 @@
 import { dosesIn } from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
+import { VACCINE_LOOK } from '../../constants/health.js';
 import { useVaccinations } from '../../hooks/useVaccinations.js';
 import { HealthTile } from '../health/HealthTile.js';
 
@@ -25,8 +26,7 @@ export const VaccinationsTile = () => {
 
   return (
     <HealthTile
-      icon="needle"
-      tone="blue"
+      {...VACCINE_LOOK}
       title={t('vaccines.title')}
       pill={vaccinations && mostPressing(vaccinations)}
       screen="Vaccinations"

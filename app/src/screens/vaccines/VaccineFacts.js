@@ -1,18 +1,12 @@
-import {
-  VACCINE_ADVICE,
-  VACCINE_DATA,
-  vaccineOf,
-  vaccineSheetOf,
-  vaccineWords,
-} from '@hibinoki/domain';
+import { VACCINE_ADVICE, vaccineOf, vaccineSheetOf, vaccineWords } from '@hibinoki/domain';
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Banner, Choice, ChoiceGroup, Pill } from '../../components/index.js';
 import { SPACE } from '../../constants/theme.js';
 import { useAttempt } from '../../hooks/useAttempt.js';
-import { useFormat } from '../../hooks/useFormat.js';
 import { Passage } from '../health/Passage.js';
+import { useVaccineStanding } from './useVaccineStanding.js';
 
 const TOPICS = [
   'schedule',
@@ -29,14 +23,13 @@ const siteOf = (address) => new URL(address).hostname.replace(/^www\./, '');
 
 export const VaccineFacts = ({ code }) => {
   const { t, i18n } = useTranslation();
-  const format = useFormat();
+  const { basis, asOf, isReviewed, review } = useVaccineStanding();
   const attempt = useAttempt();
   const { language } = i18n;
   const { nameJa, category, kind } = vaccineOf(code);
   const sheet = vaccineSheetOf(code);
   // The general advice is about a child, so the mother's own vaccine goes without it.
   const advice = vaccineOf(code).daysBeforeDueDate ? { sources: [] } : VACCINE_ADVICE;
-  const { reviewer, reviewedOn } = VACCINE_DATA.review;
 
   return (
     <>
@@ -50,15 +43,7 @@ export const VaccineFacts = ({ code }) => {
         />
         {kind && <Pill text={t(`vaccines.kinds.${kind}`)} />}
       </View>
-      <Banner
-        tone={reviewer ? 'green' : 'amber'}
-        icon="stethoscope"
-        text={
-          reviewer
-            ? t('vaccines.sheet.reviewed', { reviewer, date: format.date(reviewedOn, 'asOf') })
-            : t('vaccines.sheet.notReviewed')
-        }
-      />
+      <Banner tone={isReviewed ? 'green' : 'amber'} icon="stethoscope" text={review} />
       <Passage
         title={t('vaccines.sheet.prevents')}
         texts={[vaccineWords(code, 'text', language)]}
@@ -72,13 +57,7 @@ export const VaccineFacts = ({ code }) => {
         />
       ))}
       <Passage title={t('vaccines.sheet.relief')} texts={[advice.relief?.[category][language]]} />
-      <Passage
-        title={t('vaccines.sheet.sources')}
-        texts={[
-          t('vaccines.sheet.asOf', { date: format.date(VACCINE_DATA.asOf, 'asOf') }),
-          VACCINE_ADVICE.basis[language],
-        ]}
-      />
+      <Passage title={t('vaccines.sheet.sources')} texts={[asOf, basis]} />
       <ChoiceGroup role="group" label={t('vaccines.sheet.sources')}>
         {[...sheet.sources, ...advice.sources].map((address) => (
           <Choice

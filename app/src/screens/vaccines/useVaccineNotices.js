@@ -1,6 +1,7 @@
 import { takesPrompts } from '@hibinoki/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { VACCINE_LOOK } from '../../constants/health.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useVaccinations } from '../../hooks/useVaccinations.js';
 import { CountdownPill } from '../health/CountdownPill.js';
@@ -17,7 +18,7 @@ export function useVaccineNotices() {
 
   const row = (key, details) => ({
     key: `vaccines/${key}`,
-    icon: 'needle',
+    ...VACCINE_LOOK,
     onPress: () => navigation.navigate('Vaccinations'),
     ...details,
   });

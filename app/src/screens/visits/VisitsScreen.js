@@ -2,13 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   CardList,
-  CardSlice,
   EmptyState,
   QueryState,
   RoundButton,
   Row,
   ScreenFrame,
-  ScreenList,
+  ScreenRows,
 } from '../../components/index.js';
 import { VISIT_LOOK } from '../../constants/health.js';
 import { useDraftValues } from '../../hooks/useDraftEditor.js';
@@ -38,7 +37,7 @@ const VisitList = ({ childId, visits, onAdd }) => {
   };
 
   return (
-    <ScreenList
+    <ScreenRows
       data={found}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
@@ -46,18 +45,14 @@ const VisitList = ({ childId, visits, onAdd }) => {
           <ChildLine />
           {draft && (
             <CardList>
-              <Row icon="pencil-outline" title={t('visits.continueDraft')} onPress={onAdd} />
+              <Row icon="pencil-outline" tone="amber" title={t('drafts.resume')} onPress={onAdd} />
             </CardList>
           )}
           {hasAny && <VisitFilters {...{ visits, filter }} onChange={setFilter} />}
         </>
       }
       ListEmptyComponent={<EmptyState {...VISIT_LOOK} {...(hasAny ? noneFound : noneYet)} />}
-      renderItem={({ item, index }) => (
-        <CardSlice isFirst={index === 0} isLast={index === found.length - 1}>
-          <VisitRow visit={item} />
-        </CardSlice>
-      )}
+      renderRow={(visit) => <VisitRow visit={visit} />}
     />
   );
 };

@@ -16,7 +16,7 @@ export const OthersEventCard = ({ event }) => {
       <Row {...CARE_LOOK[event.type]} title={headline(event)} detail={times(event, today)} />
       {event.note && <AppText selectable>{event.note}</AppText>}
       <AppText variant="detail" tone="muted">
-        {t('care.readOnly', { name })}
+        {t('history.readOnly', { name })}
       </AppText>
     </Card>
   );

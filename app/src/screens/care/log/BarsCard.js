@@ -5,6 +5,7 @@ import { AppText, Card } from '../../../components/index.js';
 import { TYPE } from '../../../constants/theme.js';
 import { useColors } from '../../../hooks/useColors.js';
 import { useWidth } from '../../../hooks/useWidth.js';
+import { toTenths } from '../../../utils/toTenths.js';
 
 const AXIS = 32;
 const PLOT = 100;
@@ -43,7 +44,7 @@ export const BarsCard = ({ title, tone, bars, say }) => {
   const data = bars.map(({ value }) => ({
     value,
     topLabelComponent:
-      column > 24 && value > 0 ? () => <BarLabel text={Math.round(value * 10) / 10} /> : undefined,
+      column > 24 && value > 0 ? () => <BarLabel text={toTenths(value)} /> : undefined,
   }));
 
   return (

@@ -1,10 +1,10 @@
 import { FEVER_C, feverPlot } from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Rect, Text } from 'react-native-svg';
-import { AppText, Icon } from '../../../components/index.js';
+import Svg, { Path, Rect } from 'react-native-svg';
+import { AxisLabel, Icon, Legend } from '../../../components/index.js';
 import { CARE_LOOK } from '../../../constants/care.js';
-import { FONT, SPACE, TYPE } from '../../../constants/theme.js';
+import { SPACE, TYPE } from '../../../constants/theme.js';
 import { useColors } from '../../../hooks/useColors.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useWidth } from '../../../hooks/useWidth.js';
@@ -16,8 +16,10 @@ const MARK = 16;
 const DOT = 4;
 const ROOM_FOR_WEEKDAY = 64;
 
+const MedicineMark = () => <Icon name={CARE_LOOK.medicine.icon} tone="teal" size={MARK} />;
+
 const Drawing = ({ course, width }) => {
-  const { card, divider, muted, rose, teal, tint } = useColors();
+  const { card, divider, rose, teal, tint } = useColors();
   const format = useFormat();
   const { days, degrees, feverY, points, medicineXs } = feverPlot(course);
 
@@ -33,11 +35,7 @@ const Drawing = ({ course, width }) => {
   ];
   const dot = (place) => `M${place}m0 ${-DOT}a${DOT} ${DOT} 0 1 0 0.01 0z`;
   const isRoomy = column > ROOM_FOR_WEEKDAY;
-  const label = {
-    fill: muted,
-    fontFamily: FONT.regular,
-    fontSize: TYPE[isRoomy ? 'detail' : 'chip'].fontSize,
-  };
+  const { fontSize } = TYPE[isRoomy ? 'detail' : 'chip'];
 
   return (
     <>
@@ -65,39 +63,24 @@ const Drawing = ({ course, width }) => {
         />
         <Path d={places.map(dot).join('')} fill={rose} stroke={card} />
         {degrees.map(({ tempC, y }) => (
-          <Text key={tempC} {...label} y={top(y) + SPACE.xs}>
+          <AxisLabel key={tempC} fontSize={fontSize} textAnchor="start" y={top(y) + SPACE.xs}>
             {tempC}
-          </Text>
+          </AxisLabel>
         ))}
         {days.map(({ date, x }) => (
-          <Text
-            key={date}
-            {...label}
-            textAnchor="middle"
-            x={left(x) + column / 2}
-            y={BASE + SPACE.xl}
-          >
+          <AxisLabel key={date} fontSize={fontSize} x={left(x) + column / 2} y={BASE + SPACE.xl}>
             {format.date(date, isRoomy ? 'feverDay' : 'feverDayShort')}
-          </Text>
+          </AxisLabel>
         ))}
       </Svg>
       {medicineXs.map((x, at) => (
         <View key={at} style={[styles.mark, { left: left(x) - MARK / 2 }]}>
-          <Icon name={CARE_LOOK.medicine.icon} tone="teal" size={MARK} />
+          <MedicineMark />
         </View>
       ))}
     </>
   );
 };
-
-const Key = ({ mark, text }) => (
-  <View style={styles.key}>
-    {mark}
-    <AppText variant="detail" tone="muted">
-      {text}
-    </AppText>
-  </View>
-);
 
 /** Readings at their true times, over a band for fever, with a dashed line for each medicine. */
 export const FeverChart = ({ course }) => {
@@ -109,24 +92,18 @@ export const FeverChart = ({ course }) => {
     readings: course.readings.length,
     medicines: course.medicines.length,
   });
+  const fever = {
+    mark: <View style={[styles.swatch, { backgroundColor: tint.rose, borderColor: rose }]} />,
+    text: t('health.orMore', { fever: celsius(FEVER_C) }),
+  };
+  const medicine = { mark: <MedicineMark />, text: word('type', 'medicine') };
 
   return (
     <View accessible role="img" aria-label={spoken} style={styles.chart}>
       <View testID="fever-chart" style={styles.plot} onLayout={onLayout}>
         {width > 0 && <Drawing {...{ course, width }} />}
       </View>
-      <View style={styles.legend}>
-        <Key
-          mark={<View style={[styles.swatch, { backgroundColor: tint.rose, borderColor: rose }]} />}
-          text={t('health.orMore', { fever: celsius(FEVER_C) })}
-        />
-        {course.medicines.length > 0 && (
-          <Key
-            mark={<Icon name={CARE_LOOK.medicine.icon} tone="teal" size={MARK} />}
-            text={word('type', 'medicine')}
-          />
-        )}
-      </View>
+      <Legend entries={course.medicines.length > 0 ? [fever, medicine] : [fever]} />
     </View>
   );
 };
@@ -135,8 +112,6 @@ const styles = StyleSheet.create({
   chart: { paddingBottom: SPACE.md, gap: SPACE.xs },
   plot: { height: BASE + PLOT.foot },
   mark: { position: 'absolute', top: PLOT.top - MARK - 2 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACE.lg },
-  key: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   swatch: {
     width: SPACE.md,
     height: SPACE.md,

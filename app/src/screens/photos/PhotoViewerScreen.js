@@ -5,13 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { AppButton, RoundButton, ScreenHeader } from '../../components/index.js';
 import { PAPER_THEMES } from '../../config/libraryThemes.js';
 import { COLUMN, PALETTES, SPACE } from '../../constants/theme.js';
 import { usePhoto } from '../../hooks/usePhoto.js';
 import { useDevice, usePrompts } from '../../hooks/useServices.js';
-import { AppButton } from '../AppButton.js';
-import { RoundButton } from '../RoundButton.js';
-import { ScreenHeader } from '../ScreenHeader.js';
 import { PhotoPager } from './PhotoPager.js';
 
 const ShareButton = ({ photoKey, purpose }) => {

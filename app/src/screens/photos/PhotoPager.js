@@ -2,8 +2,8 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import Zoom from 'react-native-zoom-reanimated';
+import { Photo } from '../../components/index.js';
 import { usePhoto } from '../../hooks/usePhoto.js';
-import { Photo } from './Photo.js';
 
 /** Laid over the screen size, which so stays in view while this loads, or if it cannot. */
 const FullSize = ({ photoKey, purpose }) => (

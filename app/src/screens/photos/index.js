@@ -1,0 +1,3 @@
+import { PhotoViewerScreen } from './PhotoViewerScreen.js';
+
+export const photoScreens = { full: { PhotoViewer: PhotoViewerScreen } };

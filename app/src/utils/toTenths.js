@@ -1,0 +1,1 @@
+export const toTenths = (value) => Math.round(value * 10) / 10;

@@ -1,7 +1,7 @@
 import { NAME_LIMITS } from '../accounts/index.js';
 import { field } from '../input/index.js';
 import { defineRecord } from '../records/defineRecord.js';
-import { anyMember, owner } from '../records/permissions.js';
+import { anyMember, isOwner } from '../records/permissions.js';
 import { dateIn } from '../time/index.js';
 
 export const CHILD_STATUSES = ['born', 'expected'];
@@ -39,6 +39,12 @@ export const child = defineRecord({
   input: childInput,
   derived: { archived: false },
   actions: { archive: archiving('post', true), unarchive: archiving('delete', false) },
-  may: { create: owner, update: anyMember, delete: owner, archive: owner, unarchive: owner },
+  may: {
+    create: isOwner,
+    update: anyMember,
+    delete: isOwner,
+    archive: isOwner,
+    unarchive: isOwner,
+  },
   faults: (record, { now, family }) => childFaults(record, dateIn(now, family.timeZone)),
 });

@@ -1,6 +1,7 @@
 import { NAME_LIMITS } from '../accounts/index.js';
 import { field } from '../input/index.js';
 import { defineServerRecord } from '../records/defineRecord.js';
+import { isOwner } from '../records/permissions.js';
 import { slotId } from '../records/slotId.js';
 import { isTimeZone } from '../time/index.js';
 import { childInput } from './child.js';
@@ -36,4 +37,4 @@ export const member = defineServerRecord({
 
 export const memberIdOf = (familyId, userId) => slotId('member', familyId, [userId]);
 
-export const roleIn = ({ ownerId }, userId) => (ownerId === userId ? 'owner' : 'member');
+export const roleOf = (actor) => (isOwner(actor) ? 'owner' : 'member');

@@ -6,7 +6,7 @@ export {
   childInput,
   takesPrompts,
 } from './child.js';
-export { RELATIONS, familyInput, memberIdOf, newFamilyInput, roleIn } from './family.js';
+export { RELATIONS, familyInput, memberIdOf, newFamilyInput, roleOf } from './family.js';
 export * from './invite.js';
 export * from './inviteLink.js';
 export * from './membership.js';

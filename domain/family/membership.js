@@ -2,7 +2,7 @@
 // `{ family, read, apply(write), save(type, record), remove(type, id), endInvite() }`.
 import { NO_SUCCESSOR } from '../accounts/index.js';
 import { field } from '../input/index.js';
-import { owner } from '../records/permissions.js';
+import { isOwner } from '../records/permissions.js';
 import { Refusal, forbidden } from '../refusal.js';
 import { memberIdOf } from './family.js';
 
@@ -14,7 +14,7 @@ const findMember = ({ family, read }, userId) => read.find('member', memberIdOf(
 const memberIn = async (ledger, userId) => (await findMember(ledger, userId))?.record;
 
 export function requireOwner(family, userId) {
-  if (!owner({ family, userId })) throw forbidden();
+  if (!isOwner({ family, userId })) throw forbidden();
 }
 
 export async function renameMember(ledger, { id, displayName }) {
@@ -26,7 +26,7 @@ export async function renameMember(ledger, { id, displayName }) {
 export async function transferOwnership(ledger, userId) {
   const { family } = ledger;
   const successor = await memberIn(ledger, userId);
-  if (!successor || userId === family.ownerId) throw new Refusal(409, 'notAnotherMember');
+  if (!successor || isOwner({ family, userId })) throw new Refusal(409, 'notAnotherMember');
   return [
     await ledger.save('member', { ...(await memberIn(ledger, family.ownerId)), role: 'member' }),
     await ledger.save('member', { ...successor, role: 'owner' }),
@@ -48,13 +48,13 @@ async function endMembership(ledger, userId) {
 /** The owner removes someone, or a member leaves. Gives the member's change, also on a repeat. */
 export async function removeMember(ledger, { userId, by }) {
   if (userId !== by) requireOwner(ledger.family, by);
-  if (userId === ledger.family.ownerId) throw ownsFamily();
+  if (isOwner({ family: ledger.family, userId })) throw ownsFamily();
   await endMembership(ledger, userId);
   return [await findMember(ledger, userId)].filter(Boolean);
 }
 
 function successorIn(family, { userId, ownedFamilies }) {
-  if (!owner({ family, userId })) return null;
+  if (!isOwner({ family, userId })) return null;
   const choice = ownedFamilies.find(({ id }) => id === family.id);
   if (!choice) throw ownsFamily();
   return choice.successor;

@@ -1,4 +1,4 @@
-import { memberIdOf, roleIn } from './family.js';
+import { memberIdOf, roleOf } from './family.js';
 
 /** The record of a person in a family. It reaches every member's phone, so it has no address. */
 export const newMember = ({ family, user, relation, now }) => ({
@@ -6,7 +6,7 @@ export const newMember = ({ family, user, relation, now }) => ({
   familyId: family.id,
   userId: user.id,
   displayName: user.displayName,
-  role: roleIn(family, user.id),
+  role: roleOf({ family, userId: user.id }),
   relation,
   joinedAt: now,
 });

@@ -1,4 +1,4 @@
-import { owner } from '../records/permissions.js';
+import { isOwner } from '../records/permissions.js';
 
 // An order is a 'draft' until the print partner has confirmed it.
 const STEPS = ['draft', 'submitted', 'paid', 'printing', 'shipped'];
@@ -15,4 +15,4 @@ export const isOrderer = ({ userId }, order) => order.userId === userId;
 
 /** Nobody has been given a draft's checkout, so nobody can have paid for it. */
 export const mayDeleteOrder = (actor, order) =>
-  order.status === 'draft' && (isOrderer(actor, order) || owner(actor));
+  order.status === 'draft' && (isOrderer(actor, order) || isOwner(actor));

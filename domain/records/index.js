@@ -3,6 +3,7 @@ export * from './applyWrite.js';
 export * from './change.js';
 export * from './definitions.js';
 export { changedFields } from './history.js';
+export { isOwner } from './permissions.js';
 export {
   TYPES_WITH_KEPT_PHOTOS,
   TYPES_WITH_PHOTOS,

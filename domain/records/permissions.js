@@ -1,8 +1,8 @@
 // Each rule takes the acting member, `{ userId, family }`, and the record.
 export const anyMember = () => true;
-export const owner = ({ userId, family }) => family.ownerId === userId;
+export const isOwner = ({ userId, family }) => family.ownerId === userId;
 const author = ({ userId }, record) => record.authorId === userId;
-const authorOrOwner = (actor, record) => author(actor, record) || owner(actor);
+const authorOrOwner = (actor, record) => author(actor, record) || isOwner(actor);
 
 /** Told from one person's point of view: nobody else rewords it. */
 export const OWN_RECORD = { create: anyMember, update: author, delete: authorOrOwner };

@@ -4,7 +4,7 @@ import {
   parseInput,
   passwordChangeInput,
   pushTokenInput,
-  roleIn,
+  roleOf,
   signInInput,
   signUpInput,
   signedOut,
@@ -32,7 +32,7 @@ export const familiesOf = ({ records }, user) =>
     const family = records.find('family', familyId).record;
     return {
       ...family,
-      role: roleIn(family, user.id),
+      role: roleOf({ family, userId: user.id }),
       members: records.having('member', 'familyId', familyId),
       children: records.having('child', 'familyId', familyId),
     };

@@ -35,12 +35,7 @@ export async function nodePhone(t, apiUrl, person) {
       await phone.sync();
     },
 
-    async sync() {
-      await phone.account.send();
-      const { families } = await phone.account.pullFamilies();
-      for (const { id } of families.flatMap(({ children }) => children))
-        await phone.account.pullChild(id);
-    },
+    sync: () => phone.account.sync(),
   };
 
   t.after(() => phone.account?.stop());

@@ -1,6 +1,7 @@
 import { ScreenFrame } from '../components/index.js';
 import { useDepartureNotice } from '../hooks/useDepartureNotice.js';
-import { FamilyContext, useOpenFamily } from '../hooks/useFamily.js';
+import { FamilyContext } from '../hooks/useFamily.js';
+import { useOpenFamily } from '../hooks/useOpenFamily.js';
 import { FirstFamilyScreen } from '../screens/family/index.js';
 import { fullScreens } from '../screens/index.js';
 import { UnreadableScreen } from '../screens/welcome/index.js';

@@ -61,13 +61,22 @@ export async function openAccount({ token, user, onExpired, ...shared }) {
     if (hasLeftAny) await files.clearCaches();
   }
 
+  const puller = createPuller({ ...parts, onFamilies });
+
   return {
     ...parts,
-    ...createPuller({ ...parts, onFamilies }),
+    ...puller,
     photos,
     send,
     start: () => void send(),
     stop,
+
+    /** One whole round, for when no screen is polling: sends, then pulls every child's changes. */
+    async sync() {
+      await send();
+      const { families } = await puller.pullFamilies();
+      for (const { id } of families.flatMap(({ children }) => children)) await puller.pullChild(id);
+    },
 
     /** Saves `{ type, op, id, fields }` on the phone and resolves to the record as it now shows. */
     async write({ id = device.newId(), ...details }) {

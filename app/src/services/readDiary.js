@@ -1,8 +1,6 @@
 // The diary's questions to the local copy. Each takes the `records` of `useLocalQuery`.
 import { indexDiary } from '@hibinoki/domain';
 
-const bodies = (rows) => rows.map(({ body }) => JSON.parse(body));
-
 // Written so that SQLite walks the family's index backwards, and stops after `limit` entries.
 const OF_FAMILY = "type = 'entry' AND family_id = ?1 AND (?2 IS NULL OR child_id = ?2)";
 const ENTRIES = `
@@ -20,10 +18,10 @@ const UNSEEN = `
   SELECT body FROM unseen u CROSS JOIN confirmed c ON c.id = u.id
   WHERE family_id = ? AND body IS NOT NULL ORDER BY version DESC`;
 
-async function readEntries(records, { familyId, childId = null, month, ids, limit = -1 }) {
+function readEntries(records, { familyId, childId = null, month, ids, limit = -1 }) {
   const lastDate = month ? `${month}-31` : '9999';
   const only = ids ? JSON.stringify(ids) : null;
-  return bodies(await records.select(ENTRIES, [familyId, childId, lastDate, only, limit]));
+  return records.selectRecords(ENTRIES, [familyId, childId, lastDate, only, limit]);
 }
 
 /** `[{ entry, commentCount, shares }]`, newest first, from the end of a YYYY-MM `month` if given. */
@@ -49,4 +47,4 @@ export const readSearchIndex = async (records, familyId) =>
 
 /** Entries and comments not yet opened here, the last to arrive first. Each has an `entryId`. */
 export const readUnseen = async (records, familyId) =>
-  bodies(await records.select(UNSEEN, [familyId])).map((one) => ({ entryId: one.id, ...one }));
+  (await records.selectRecords(UNSEEN, [familyId])).map((one) => ({ entryId: one.id, ...one }));

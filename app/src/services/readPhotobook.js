@@ -6,11 +6,11 @@ const ENTRIES_WITH_PHOTOS = `
   SELECT id, starts, body ->> 'createdAt' AS created, body ->> 'photoKeys' AS keys FROM records
   WHERE type = 'entry' AND family_id = ? AND json_array_length(body, '$.photoKeys') > 0
   ORDER BY starts DESC, created DESC LIMIT ?`;
-const WITH_IDS = 'SELECT id, body FROM records WHERE id IN (SELECT value FROM json_each(?))';
+const WITH_IDS = 'SELECT body FROM records WHERE id IN (SELECT value FROM json_each(?))';
 
 async function readByIds(records, ids) {
-  const rows = await records.select(WITH_IDS, [JSON.stringify(ids)]);
-  return new Map(rows.map(({ id, body }) => [id, JSON.parse(body)]));
+  const found = await records.selectRecords(WITH_IDS, [JSON.stringify(ids)]);
+  return new Map(found.map((record) => [record.id, record]));
 }
 
 /** The `photos` that the server has of the newest entries, as `{ key, entryId, date, fault }`. */

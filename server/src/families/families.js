@@ -7,7 +7,7 @@ import {
   newMember,
   refuseFaults,
   renameMember,
-  roleIn,
+  roleOf,
 } from '@hibinoki/domain';
 import { lockUser } from '../accounts/users.js';
 import { enterFamily, lockFamily, startFamily } from '../records/ledger.js';
@@ -26,7 +26,7 @@ export async function familiesOf(db, userId) {
   ]);
   return families.map((family) => ({
     ...family,
-    role: roleIn(family, userId),
+    role: roleOf({ family, userId }),
     members: members.filter(({ familyId }) => familyId === family.id),
     children: children.filter(({ familyId }) => familyId === family.id),
   }));

@@ -1,4 +1,4 @@
-import { accountDeletionInput, roleIn } from '@hibinoki/domain';
+import { accountDeletionInput, isOwner } from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
 import { AppText, Banner, Card, ChoiceField, FormScreen } from '../../components/index.js';
 import { useAuth } from '../../hooks/useAuth.js';
@@ -63,7 +63,7 @@ const DeletionForm = ({ owned }) => {
 
 export const DeleteAccountScreen = () => {
   const { families, userId } = useFamily();
-  const owned = families.filter((family) => roleIn(family, userId) === 'owner');
+  const owned = families.filter((family) => isOwner({ family, userId }));
   // A family that is not open may have changed hands. If so, the form starts afresh.
   useFamiliesPull();
   return <DeletionForm key={owned.map(({ id }) => id).join()} owned={owned} />;

@@ -1,4 +1,4 @@
-import { NO_SUCCESSOR } from '@hibinoki/domain';
+import { NO_SUCCESSOR, isOwner } from '@hibinoki/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner, Card, ChoiceField } from '../../components/index.js';
@@ -8,7 +8,7 @@ export const SuccessorCard = ({ name, family }) => {
   const { t } = useTranslation();
   const isEnding = useWatch({ name }) === NO_SUCCESSOR;
   const successors = family.members
-    .filter(({ userId }) => userId !== family.ownerId)
+    .filter(({ userId }) => !isOwner({ family, userId }))
     .map(({ userId, displayName }) => ({
       value: userId,
       title: t('account.deletion.handTo', { name: displayName }),

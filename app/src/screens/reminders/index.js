@@ -3,7 +3,6 @@ import { RemindersScreen } from './RemindersScreen.js';
 
 export { ConfirmEmailRow } from './ConfirmEmailRow.js';
 export { PermissionBanner } from './PermissionBanner.js';
-export { ReminderEffects } from './ReminderEffects.js';
 export { usePermissionNotices } from './usePermissionNotices.js';
 
 export const reminderScreens = {

@@ -22,18 +22,19 @@ const UNLISTED = `
 export function createReader(sql) {
   /** Any query on the `records` view. */
   const select = (query, values = []) => sql.getAllAsync(query, values);
-  const bodies = (rows) => rows.map(({ body }) => JSON.parse(body));
+  /** The records in its `body` column. */
+  const selectRecords = async (query, values) =>
+    (await select(query, values)).map(({ body }) => JSON.parse(body));
 
   /** Records in the order of their `placeOf`. `from` and `to` keep those that touch that span. */
-  async function list({ newestFirst = false, limit = -1, ...filter }) {
+  function list({ newestFirst = false, limit = -1, ...filter }) {
     const given = Object.entries(filter).filter(([, value]) => value !== undefined);
     const conditions = given.map(([name]) => CONDITIONS[name]).join(' AND ');
-    const rows = await select(
+    return selectRecords(
       `SELECT body, starts, id FROM records WHERE ${conditions}
        ORDER BY ${newestFirst ? 'starts DESC, id DESC' : 'starts, id'} LIMIT ?`,
       [...given.map(([, value]) => value), limit],
     );
-    return bodies(rows);
   }
 
   async function find(type, id) {
@@ -57,11 +58,12 @@ export function createReader(sql) {
 
   return {
     select,
+    selectRecords,
     list,
     find,
     sleepsAround,
     get: async (type, id) => (await find(type, id))?.record ?? null,
-    having: async (type, key, value) => bodies(await select(HAVING, [type, key, value])),
+    having: (type, key, value) => selectRecords(HAVING, [type, key, value]),
     roster: () => select(ROSTER),
     unlisted: async ({ familyId, id }) =>
       (await select(UNLISTED, [familyId, id])).map(({ state }) => state),

@@ -34,8 +34,9 @@ export function createUploader({ api, files, held, pathOf, forget, progress, ...
 
   async function upload(photo) {
     const { type, id } = photo.record;
-    const [known] = await localCopy.read((records) => records.select(ON_SERVER, [type, id]));
-    const isTakenOut = known && !photoKeysIn(type, JSON.parse(known.body)).includes(photo.key);
+    const [known] = await localCopy.read((records) => records.selectRecords(ON_SERVER, [type, id]));
+    // A deleted record is null, and so names no photo.
+    const isTakenOut = known !== undefined && !photoKeysIn(type, known).includes(photo.key);
     if (isTakenOut) return held.amend(photo, { record: null, refusal: null });
     if (photo.refusal) return;
 

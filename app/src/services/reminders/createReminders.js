@@ -107,17 +107,7 @@ export function createReminders({ device, i18n, preferences, auth }, sources = R
     /** For the background task: learns what the family has planned, if there is a signal. */
     async catchUp() {
       await auth.restore();
-      const account = signedIn();
-      if (!account) return;
-      try {
-        await account.send();
-        const { families } = await account.pullFamilies();
-        for (const { id } of families.flatMap(({ children }) => children)) {
-          await account.pullChild(id);
-        }
-      } finally {
-        await refresh();
-      }
+      await signedIn()?.sync().finally(refresh);
     },
   };
 }

@@ -80,7 +80,7 @@ export const DateTimeField = ({ name, startsFrom, ...frame }) => {
   const now = useWallTime();
   const half = (mode) => ({
     mode,
-    label: t(`common.${mode}Of`, { label: frame.label }),
+    label: t(`common.halves.${mode}`, { label: frame.label }),
     value: field.value?.[mode],
     hasError: fieldState.invalid,
     onChange: (picked) => field.onChange({ ...(field.value ?? startsFrom ?? now), [mode]: picked }),

@@ -29,18 +29,18 @@ export default {
     editCards: 'Cards',
     cardsOf: '{{name}}’s cards',
     addCards: 'Add the insurance and subsidy certificates',
-    cards: {
-      insuranceCardKey: 'Insurance card',
-      eligibilityCardKey: '資格確認書 (insurance)',
-      subsidyCardKey: '医療証 (subsidy)',
-    },
     cardAdvice:
       'Do not photograph a My Number card. The image is for reference only, so bring the original. It is kept on each family member’s phone.',
   },
   records: {
     clinic: {
       name: 'Clinic',
-      fields: { name: 'Name of the clinic', phone: 'Phone', hoursText: 'Hours' },
+      fields: {
+        name: 'Name of the clinic',
+        phone: 'Phone',
+        hoursText: 'Hours',
+        insuranceCardKey: 'Insurance card',
+      },
       deletion: {
         title: 'Delete this clinic',
         question: 'Delete this clinic?',

@@ -31,7 +31,12 @@ export default {
     healthProfile: {
       name: 'Allergies, conditions and cards',
       ops: { create: 'Allergies, conditions and cards' },
-      fields: { allergies: 'Allergies', conditions: 'Conditions' },
+      fields: {
+        allergies: 'Allergies',
+        conditions: 'Conditions',
+        eligibilityCardKey: '資格確認書 (insurance)',
+        subsidyCardKey: '医療証 (subsidy)',
+      },
     },
   },
 };

@@ -137,6 +137,7 @@ export default {
         doseNo: 'Dose number',
         plannedOn: 'Planned date',
         plannedTime: 'Time',
+        clinicId: 'Clinic',
         doneOn: 'Done date',
         lot: 'Lot number',
         skipped: 'Skipped',

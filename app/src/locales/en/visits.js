@@ -30,6 +30,7 @@ export default {
       fields: {
         date: 'Date of the visit',
         time: 'Time',
+        clinicId: 'Clinic',
         symptomCodes: 'Symptoms',
         symptoms: 'In your own words',
         sinceOn: 'Since when',

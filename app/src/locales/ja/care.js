@@ -135,5 +135,5 @@ export default {
       },
     },
   },
-  faults: { endBeforeStart: '終わりは、はじまりより後の日時にしてください。' },
+  faults: { endBeforeStart: '終わった日時は、はじまった日時より後にしてください。' },
 };

@@ -27,18 +27,18 @@ export default {
     editCards: '保険証類',
     cardsOf: '{{name}}の保険証類',
     addCards: '資格確認書・医療証の写真を追加',
-    cards: {
-      insuranceCardKey: '保険証',
-      eligibilityCardKey: '資格確認書',
-      subsidyCardKey: '医療証',
-    },
     cardAdvice:
       'マイナンバーカードは撮影しないでください。画像は確認用ですので、受診には原本をお持ちください。画像は家族それぞれの端末に保存されます。',
   },
   records: {
     clinic: {
       name: '医療機関',
-      fields: { name: '医療機関の名前', phone: '電話番号', hoursText: '診療時間' },
+      fields: {
+        name: '医療機関の名前',
+        phone: '電話番号',
+        hoursText: '診療時間',
+        insuranceCardKey: '保険証',
+      },
       deletion: {
         title: 'この医療機関を削除',
         question: 'この医療機関を削除しますか？',

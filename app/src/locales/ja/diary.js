@@ -79,7 +79,7 @@ export default {
     },
   },
   errors: {
-    tooManyShares: '1日に送れるメールの数を超えてしまいます。明日もう一度お試しください。',
+    tooManyShares: '1日に送れるメールの上限を超えます。明日もう一度お試しください。',
   },
   faults: {
     emptyEntry: 'ひとこと書くか、写真を追加してください。',

@@ -29,7 +29,12 @@ export default {
     healthProfile: {
       name: 'アレルギー・持病・保険証類',
       ops: { create: 'アレルギー・持病・保険証類' },
-      fields: { allergies: 'アレルギー', conditions: '持病・既往歴' },
+      fields: {
+        allergies: 'アレルギー',
+        conditions: '持病・既往歴',
+        eligibilityCardKey: '資格確認書',
+        subsidyCardKey: '医療証',
+      },
     },
   },
 };

@@ -32,7 +32,8 @@ export default {
     inviteHint: 'みんなで同じ記録を見られます',
     inviteCode: '招待コード',
     inviteCodeHint: '家族を作った方から受け取った、英数字10文字のコードです。',
-    inviteHow: 'ひびのきを入れて「招待コードで参加」を選び、このコードを入力してもらってください。',
+    inviteHow:
+      'ひびのきをインストールして「招待コードで参加」を選び、このコードを入力してもらってください。',
     validUntil: '{{when}}まで有効',
     sendInvite: '招待を送る',
     inviteMessage:

@@ -1,7 +1,7 @@
 export default {
   photobook: {
     title: 'フォトブック',
-    pitch: '日記の写真を一冊の本に',
+    pitch: '日記の写真を1冊の本に',
     facts: {
       size: '15×15cm',
       pages: '{{pages}}ページ',

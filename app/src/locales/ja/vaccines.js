@@ -8,7 +8,7 @@ export default {
     counts: {
       overdue: '予定日すぎ {{count}}件',
       planned: '予定 {{count}}件',
-      toBook: '予約どき {{count}}件',
+      toBook: '要予約 {{count}}件',
       done: '接種済み {{count}}件',
     },
     notice: {
@@ -135,6 +135,7 @@ export default {
         doseNo: '何回目',
         plannedOn: '予定日',
         plannedTime: '時刻',
+        clinicId: '医療機関',
         doneOn: '接種日',
         lot: 'ロット番号',
         skipped: '受けない',

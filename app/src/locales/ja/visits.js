@@ -29,6 +29,7 @@ export default {
       fields: {
         date: '受診日',
         time: '時刻',
+        clinicId: '医療機関',
         symptomCodes: '症状',
         symptoms: 'くわしい様子',
         sinceOn: 'いつから',
@@ -64,7 +65,7 @@ export default {
     sources: { followUps: { title: '再診の予定', detail: '再診日の前日' } },
     kinds: {
       followUpEve: {
-        title: '{{name}}の再診が近づいています',
+        title: '{{name}}さんの再診が近づいています',
         body: '再診は{{when}}です。保険証類・診察券・お薬手帳をお忘れなく。',
       },
     },

@@ -1,10 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { PhotosField } from '../../components/index.js';
 
 const ONE = { max: 1 };
 
-export const CardField = (field) => {
-  const { t } = useTranslation();
-  const label = t(`clinics.cards.${field.name}`);
-  return <PhotosField {...field} label={label} purpose="health" limits={ONE} />;
-};
+export const CardField = (field) => <PhotosField {...field} purpose="health" limits={ONE} />;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CardList, Icon, Row } from '../../components/index.js';
 import { SPACE } from '../../constants/theme.js';
+import { useFieldWords } from '../../hooks/useFieldWords.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useHealthProfile } from '../../hooks/useHealthProfile.js';
 import { CardImage } from './CardImage.js';
@@ -13,6 +14,7 @@ export const ChildCards = ({ child: { id, name } }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
+  const field = useFieldWords('healthProfile');
   const profile = useHealthProfile(id).data;
   if (profile === undefined) return null;
   const cards = Object.keys(BLANK_CARDS).filter((card) => profile?.[card]);
@@ -32,8 +34,8 @@ export const ChildCards = ({ child: { id, name } }) => {
             <CardImage
               key={card}
               photoKey={profile[card]}
-              title={format.facts(name, t(`clinics.cards.${card}`))}
-              caption={t(`clinics.cards.${card}`)}
+              title={format.facts(name, field(card).label)}
+              caption={field(card).label}
               style={styles.card}
             />
           ))}

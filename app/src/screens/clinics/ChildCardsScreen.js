@@ -1,6 +1,7 @@
 import { BLANK_CARDS, childCardsInput } from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
 import { Banner, Card } from '../../components/index.js';
+import { useFieldWords } from '../../hooks/useFieldWords.js';
 import { ChildLine } from '../health/ChildLine.js';
 import { HealthProfileEditor } from '../health/HealthProfileEditor.js';
 import { CardField } from './CardField.js';
@@ -8,6 +9,7 @@ import { CardField } from './CardField.js';
 /** Edits the cards of the child `{ id }`. */
 export const ChildCardsScreen = ({ route: { params } }) => {
   const { t } = useTranslation();
+  const field = useFieldWords('healthProfile');
   return (
     <HealthProfileEditor
       title={t('clinics.editCards')}
@@ -20,7 +22,7 @@ export const ChildCardsScreen = ({ route: { params } }) => {
       <Banner icon="shield-lock-outline" text={t('clinics.cardAdvice')} />
       {Object.keys(BLANK_CARDS).map((name) => (
         <Card key={name}>
-          <CardField name={name} />
+          <CardField {...field(name)} />
         </Card>
       ))}
     </HealthProfileEditor>

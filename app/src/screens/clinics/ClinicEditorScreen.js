@@ -41,7 +41,7 @@ const ClinicForm = ({ clinic }) => {
         />
       </Card>
       <Card>
-        <CardField name="insuranceCardKey" isOptional hint={t('clinics.cardAdvice')} />
+        <CardField {...words('insuranceCardKey')} isOptional hint={t('clinics.cardAdvice')} />
       </Card>
       {clinic && <HistoryLine type="clinic" record={clinic} onRestore={restore} />}
     </EditorScreen>

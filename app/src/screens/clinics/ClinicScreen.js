@@ -10,7 +10,7 @@ import { HelpLinesCard } from './HelpLinesCard.js';
 /** The card of the clinic `{ id }`. */
 export const ClinicScreen = ({ navigation, route: { params } }) => {
   const { t } = useTranslation();
-  const insuranceCard = t('clinics.cards.insuranceCardKey');
+  const insuranceCard = t('records.clinic.fields.insuranceCardKey');
   const toAdd = (title) => ({
     title,
     tone: 'muted',

@@ -41,6 +41,8 @@ export default defineConfig([
       'no-nested-ternary': 'error',
       'no-shadow': 'error',
       'prefer-const': 'error',
+      // A browser has these too, so a missing import from React Native would pass unnoticed.
+      'no-restricted-globals': ['error', 'Image', 'Keyboard', 'StyleSheet', 'Text'],
     },
   },
   {

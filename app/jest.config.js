@@ -27,7 +27,7 @@ const project = (platform) => ({
       'babel-jest',
       {
         configFile: join(import.meta.dirname, 'babel.config.cjs'),
-        caller: { name: 'metro', bundler: 'metro', platform },
+        caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
       },
     ],
   },

@@ -1,8 +1,8 @@
 import { MINUTE_MS, toInstant } from '@hibinoki/domain';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { BarChart } from 'react-native-gifted-charts';
-import { press, renderApp, settle } from './support/renderApp.js';
+import { layOut, press, renderApp, settle } from './support/renderApp.js';
 
 jest.mock('expo-haptics');
 
@@ -16,7 +16,7 @@ test('a tap buzzes, takes its detail from the strip, and is charted and editable
 
   await press('Log', 'tab');
   const chart = await screen.findByRole('img', { name: /^Feeds: once in all/ });
-  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
+  layOut(chart, { width: 320 });
   await settle();
   expect(screen.UNSAFE_getByType(BarChart).props.data).toHaveLength(8);
 

@@ -3,7 +3,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { memoryFiles } from '../../test/support/memoryFiles.js';
-import { press, renderApp, settle } from './support/renderApp.js';
+import { layOut, press, renderApp, settle, type } from './support/renderApp.js';
 
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() } }));
@@ -16,11 +16,7 @@ const HEIC = {
   height: 6048,
 };
 
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const layOut = (testId) =>
-  fireEvent(screen.getByTestId(testId), 'layout', {
-    nativeEvent: { layout: { width: 390, height: 700 } },
-  });
+const PHONE = { width: 390, height: 700 };
 
 /** Opens the editor on a phone whose JPEGs weigh a quarter of a byte a pixel. Gives what it saves. */
 async function openEditor(device) {
@@ -107,7 +103,7 @@ test('a new entry takes a comment, is shared by email, and opens its photos', as
   await press(/^Diary/, 'tab');
   await press(/A first smile/);
   await screen.findByTestId('GC_WRAPPER');
-  layOut('GC_WRAPPER');
+  layOut(screen.getByTestId('GC_WRAPPER'), PHONE);
   type('Write a comment', 'So sweet');
   await press('Send the comment');
   expect(await screen.findByTestId('comment')).toHaveTextContent(/Aya.*So sweet/);
@@ -118,7 +114,7 @@ test('a new entry takes a comment, is shared by email, and opens its photos', as
   expect(await screen.findByText(/people outside the family can read/)).toBeOnTheScreen();
 
   await press('Photo 2 of 2');
-  layOut('photo-pager');
+  layOut(screen.getByTestId('photo-pager'), PHONE);
   await settle();
   expect(screen.getByRole('heading', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save or share' })).toBeDisabled();

@@ -2,9 +2,8 @@ import { plusDays } from '@hibinoki/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { only } from '../../test/memoryBackend/faults.js';
 import { PASSWORD } from '../../test/support/people.js';
-import { press, renderApp, settle } from './support/renderApp.js';
+import { press, renderApp, settle, type } from './support/renderApp.js';
 
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const sees = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 const spyReporter = () => ({ record: jest.fn(), identify: jest.fn(), filterUncaught: jest.fn() });
 

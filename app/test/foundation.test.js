@@ -2,9 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { answering, only } from '../../test/memoryBackend/faults.js';
 import { PASSWORD } from '../../test/support/people.js';
 import { datePicker } from '../src/device/datePicker.js';
-import { press, renderApp } from './support/renderApp.js';
-
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+import { press, renderApp, type } from './support/renderApp.js';
 
 test('a new person signs up, creates a family with the phone’s date picker, and reaches Home', async () => {
   await renderApp({ isSignedOut: true });

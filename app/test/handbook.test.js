@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { PASSWORD, newEmail } from '../../test/support/people.js';
-import { press, renderApp, settle } from './support/renderApp.js';
+import { layOut, press, renderApp, settle, type } from './support/renderApp.js';
 
 async function openTile(name, options) {
   const app = await renderApp(options);
@@ -10,11 +10,7 @@ async function openTile(name, options) {
   return app;
 }
 
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const layOutChart = () =>
-  fireEvent(screen.getByLabelText(/^Chart of/), 'layout', {
-    nativeEvent: { layout: { width: 300 } },
-  });
+const layOutChart = () => layOut(screen.getByLabelText(/^Chart of/), { width: 300 });
 
 test('the birth goes on the chart, and a pale stool says to see a doctor', async () => {
   await openTile(/^Handbook/, { child: { sex: 'm' } });

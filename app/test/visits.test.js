@@ -3,12 +3,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 import { dialer } from '../src/device/dialer.js';
-import { press, renderApp, settle } from './support/renderApp.js';
+import { layOut, press, renderApp, settle, type } from './support/renderApp.js';
 
 jest.mock('expo-clipboard');
 
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const layout = { nativeEvent: { layout: { width: 320, height: 4000 } } };
+const TALL = { width: 320, height: 4000 };
 
 async function openFromHealth(name, options) {
   await renderApp(options);
@@ -95,7 +94,7 @@ test('Home offers the doctor’s page after a fever, and its facts are edited fr
     },
   });
   await press(/^Latest: 37.5°C/);
-  fireEvent(screen.getByTestId('fever-chart'), 'layout', layout);
+  layOut(screen.getByTestId('fever-chart'), TALL);
   expect(screen.getByRole('img', { name: /Readings: 1. Medicines given: 1/ })).toBeOnTheScreen();
 
   await press('Weight');
@@ -114,7 +113,7 @@ test('Home offers the doctor’s page after a fever, and its facts are edited fr
     expect(screen.getByRole('button', { name })).toHaveTextContent(value);
   }
 
-  fireEvent(screen.getByTestId('doctor-cards'), 'layout', layout);
+  layOut(screen.getByTestId('doctor-cards'), TALL);
   fireEvent(screen.getByTestId('doctor-cards'), 'contentSizeChange', 320, 4000);
   await screen.findByText('119 救急車');
   expect(screen.getAllByTestId('day')).toHaveLength(7);

@@ -1,6 +1,6 @@
 import { field, photosIn } from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, TARGET } from '../constants/theme.js';
 import { useToday } from '../hooks/useClock.js';
 import { useFormat } from '../hooks/useFormat.js';

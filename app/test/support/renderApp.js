@@ -47,9 +47,14 @@ export async function press(name, role = 'button') {
   await settle();
 }
 
+export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+
+export const layOut = (element, layout) =>
+  fireEvent(element, 'layout', { nativeEvent: { layout } });
+
 /**
  * The whole app on the memory backend, signed in as the owner of a 90-day-old unless `isSignedOut`.
- * `seed({ create, family, child, today })` adds records first.
+ * `seed({ create, family, child, today })` adds records first, and what it gives is `seeded`.
  */
 export async function renderApp({ isSignedOut, child, seed, device: adapters } = {}) {
   const backend = createMemoryBackend();
@@ -59,10 +64,10 @@ export async function renderApp({ isSignedOut, child, seed, device: adapters } =
   const services = createServices(device);
 
   const people = await signUpWithFamily(backend, child);
-  await seed?.(people);
+  const seeded = await seed?.(people);
   await (isSignedOut ? services.started : services.auth.signIn(people.owner));
   render(<App services={services} />);
   await screen.findByRole('button', { name: isSignedOut ? 'Sign in' : /Switch child/ });
   await settle();
-  return { ...people, backend, device, services };
+  return { ...people, seeded, backend, device, services };
 }

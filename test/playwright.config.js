@@ -5,6 +5,8 @@ export default defineConfig({
   testDir: 'journeys',
   testMatch: '*.journey.js',
   outputDir: 'test-results',
+  // All of it is plain JavaScript, which needs no compiling.
+  build: { external: ['**'] },
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),

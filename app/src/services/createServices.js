@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, notifyManager } from '@tanstack/react-query';
 import { createApi } from '../api/createApi.js';
 import { createI18n } from '../locales/createI18n.js';
 import { folderIn } from '../stores/folderIn.js';
@@ -27,6 +27,8 @@ export function createServices(device) {
     if (chosen.appearance !== before.appearance) device.setAppearance(chosen.appearance);
   });
 
+  // By default screens hear of new data on a timer, which shows a tap's result a frame late.
+  notifyManager.setScheduler(queueMicrotask);
   // A request is its own test of the connection, and the local copy needs none.
   const options = { networkMode: 'always', retry: false };
   const queryClient = new QueryClient({ defaultOptions: { queries: options, mutations: options } });

@@ -1,1 +1,2 @@
-module.exports = { presets: ['babel-preset-expo'] };
+// Paper's plugin leaves out the components that are not used.
+module.exports = { presets: ['babel-preset-expo'], plugins: ['react-native-paper/babel'] };

@@ -2,5 +2,6 @@
 import { once } from 'node:events';
 import { runExpo } from './runExpo.js';
 
-const [exitCode] = await once(runExpo(['export', '--platform', 'web']), 'exit');
+// Minifying would double the time of a first build, and makes no screen quicker.
+const [exitCode] = await once(runExpo(['export', '--platform', 'web', '--no-minify']), 'exit');
 process.exitCode = exitCode ?? 1;

@@ -11,6 +11,8 @@ const RUNS = Number(process.env.BAD_INPUT_RUNS ?? 25);
 const server = await startTestServer();
 after(server.close);
 
+const sharedScene = await newScene(server);
+
 const AWKWARD = [
   ...['', ' ', '\0', 'a\uD800', '𠮷'.repeat(6000), '__proto__', 'constructor', "'; --", '../..'],
   ...[
@@ -67,9 +69,13 @@ function spoil(route, [path, body, headers], { place, which, value }) {
   return [path, place === 'body' ? value : withField(route, body, which, value), headers];
 }
 
-for (const [seed, [route, { statuses, request }]] of Object.entries(table).entries()) {
+for (const [seed, [route, { statuses, request, endsSomething }]] of Object.entries(
+  table,
+).entries()) {
   test(`bad input never makes ${route} fail`, async () => {
-    const scene = await newScene(server);
+    // A person's own routes count their tries, and would soon answer only 429.
+    const scene =
+      endsSomething || / \/(auth|me)\b/.test(route) ? await newScene(server) : sharedScene;
     const caller = scene[CALLERS[Math.max(0, statuses.indexOf(200))]];
     const good = await request(scene, caller);
     for (const how of fc.sample(spoiling, { seed, numRuns: RUNS })) {

@@ -6,6 +6,7 @@ export { AxisLabel } from './AxisLabel.js';
 export { Banner } from './Banner.js';
 export { ButtonRow } from './ButtonRow.js';
 export { Card, CardList, CardSlice } from './Card.js';
+export { ChildLine } from './ChildLine.js';
 export { Choice, ChoiceGroup } from './Choice.js';
 export { DeleteButton } from './DeleteButton.js';
 export { DetailsScreen } from './DetailsScreen.js';

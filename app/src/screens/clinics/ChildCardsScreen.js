@@ -1,8 +1,7 @@
 import { BLANK_CARDS, childCardsInput } from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
-import { Banner, Card } from '../../components/index.js';
+import { Banner, Card, ChildLine } from '../../components/index.js';
 import { useFieldWords } from '../../hooks/useFieldWords.js';
-import { ChildLine } from '../health/ChildLine.js';
 import { HealthProfileEditor } from '../health/HealthProfileEditor.js';
 import { CardField } from './CardField.js';
 

@@ -1,9 +1,8 @@
 import { BLANK_HEALTH_NOTES, HEALTH_NOTE_LIMITS, healthNotesInput } from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
-import { Card, TextField } from '../../components/index.js';
+import { Card, ChildLine, TextField } from '../../components/index.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useFieldWords } from '../../hooks/useFieldWords.js';
-import { ChildLine } from '../health/ChildLine.js';
 import { HealthProfileEditor } from '../health/HealthProfileEditor.js';
 
 export const HealthNotesScreen = () => {

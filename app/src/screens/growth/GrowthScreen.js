@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
+  ChildLine,
   EmptyState,
   QueryState,
   RoundButton,
@@ -10,7 +11,6 @@ import {
 import { GROWTH_LOOK } from '../../constants/handbook.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useGrowthHistory } from '../../hooks/useGrowthHistory.js';
-import { ChildLine } from '../health/ChildLine.js';
 import { GrowthCard } from './GrowthCard.js';
 import { MeasurementRow } from './MeasurementRow.js';
 

@@ -1,7 +1,14 @@
 import { MEASURES, asTyped, measurementForm, measurementInput } from '@hibinoki/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AgeDateField, AppText, Card, EditorScreen, HistoryLine } from '../../components/index.js';
+import {
+  AgeDateField,
+  AppText,
+  Card,
+  ChildLine,
+  EditorScreen,
+  HistoryLine,
+} from '../../components/index.js';
 import { useToday } from '../../hooks/useClock.js';
 import { useDeletion } from '../../hooks/useDeletion.js';
 import { useEditor } from '../../hooks/useEditor.js';
@@ -29,6 +36,7 @@ export const MeasurementForm = ({ measurement }) => {
       editor={editor}
       deletion={useDeletion('measurement', measurement)}
     >
+      <ChildLine childId={seen.childId} />
       <Card>
         <AgeDateField {...field('date')} min={child.birthDate} />
         {MEASURES.map((name) => (

@@ -5,6 +5,7 @@ import {
   AgeDateField,
   AppText,
   Card,
+  ChildLine,
   EditorScreen,
   HistoryLine,
   SlotGate,
@@ -33,6 +34,7 @@ const ItemForm = ({ item, title, ...target }) => {
 
   return (
     <EditorScreen title={title} editor={editor} deletion={deletion}>
+      <ChildLine childId={target.slot.childId} />
       <Card>
         <AppText variant="title" role="heading" aria-level={2}>
           {words.label(item)}

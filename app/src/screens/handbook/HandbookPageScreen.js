@@ -4,12 +4,12 @@ import {
   Aside,
   Banner,
   CardList,
+  ChildLine,
   QueryState,
   ScreenFrame,
   ScreenScroll,
 } from '../../components/index.js';
 import { useHandbook } from '../../hooks/useHandbook.js';
-import { ChildLine } from '../health/ChildLine.js';
 import { ItemLine } from './ItemLine.js';
 import { useHandbookWords } from './useHandbookWords.js';
 

@@ -5,6 +5,7 @@ import {
   Aside,
   Banner,
   CardList,
+  ChildLine,
   QueryState,
   Row,
   ScreenFrame,
@@ -14,7 +15,6 @@ import { HANDBOOK_LOOK } from '../../constants/handbook.js';
 import { useToday } from '../../hooks/useClock.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useHandbook } from '../../hooks/useHandbook.js';
-import { ChildLine } from '../health/ChildLine.js';
 import { useHandbookWords } from './useHandbookWords.js';
 
 const LOOKS = {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ScreenFrame, ScreenScroll } from '../../components/index.js';
+import { ChildLine, ScreenFrame, ScreenScroll } from '../../components/index.js';
 import { SPACE } from '../../constants/theme.js';
 import { ClinicsTile, HelpLinesCard } from '../clinics/index.js';
 import { DoctorLink } from '../doctor/index.js';
@@ -9,7 +9,6 @@ import { HandbookTile } from '../handbook/index.js';
 import { TeethTile } from '../teeth/index.js';
 import { VaccinationsTile } from '../vaccines/index.js';
 import { VisitsTile } from '../visits/index.js';
-import { ChildLine } from './ChildLine.js';
 
 /** The hub. Each feature gives one component that draws a HealthTile. */
 export const HealthScreen = () => {

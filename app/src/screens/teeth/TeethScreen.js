@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import {
   CardList,
+  ChildLine,
   EmptyState,
   QueryState,
   ScreenFrame,
@@ -9,7 +10,6 @@ import {
 import { TEETH_LOOK } from '../../constants/handbook.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useMouth } from '../../hooks/useMouth.js';
-import { ChildLine } from '../health/ChildLine.js';
 import { MouthCard } from './MouthCard.js';
 import { ToothRow } from './ToothRow.js';
 

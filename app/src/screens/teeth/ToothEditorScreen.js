@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   AgeDateField,
   Card,
+  ChildLine,
   EditorScreen,
   HistoryLine,
   Row,
@@ -21,6 +22,7 @@ const ToothForm = ({ title, ...target }) => {
 
   return (
     <EditorScreen title={title} editor={editor} deletion={deletion}>
+      <ChildLine childId={target.slot.childId} />
       <Card>
         <Row
           {...TEETH_LOOK}

@@ -6,7 +6,7 @@ import {
   dosePosts,
 } from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
-import { Card, DateField, EditorScreen, TimeField } from '../../components/index.js';
+import { Card, ChildLine, DateField, EditorScreen, TimeField } from '../../components/index.js';
 import { useClinicChoice } from '../../hooks/useClinics.js';
 import { useToday } from '../../hooks/useClock.js';
 import { useEditor } from '../../hooks/useEditor.js';
@@ -50,6 +50,7 @@ export const AppointmentEditorScreen = ({ route }) => {
       editor={editor}
       deletion={deletion}
     >
+      <ChildLine />
       <Card>
         <DateField {...field('plannedOn')} min={today} />
         <TimeField {...field('plannedTime')} isOptional />

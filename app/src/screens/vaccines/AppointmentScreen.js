@@ -5,6 +5,7 @@ import {
   AppButton,
   Banner,
   Card,
+  ChildLine,
   QueryState,
   ScreenFrame,
   ScreenScroll,
@@ -12,7 +13,6 @@ import {
 import { useFamily } from '../../hooks/useFamily.js';
 import { useVaccinations } from '../../hooks/useVaccinations.js';
 import { ClinicLink } from '../clinics/index.js';
-import { ChildLine } from '../health/ChildLine.js';
 import { Passage } from '../health/Passage.js';
 import { AppointmentCard } from './AppointmentCard.js';
 import { DoneCard } from './DoneList.js';

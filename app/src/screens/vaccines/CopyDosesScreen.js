@@ -2,7 +2,7 @@ import { dosesToCopy, givenDosesInput, givenDosesPosts, tickedAmong } from '@hib
 import { useEffect, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AppButton, Banner, Card, FormScreen } from '../../components/index.js';
+import { AppButton, Banner, Card, ChildLine, FormScreen } from '../../components/index.js';
 import { useToday } from '../../hooks/useClock.js';
 import { useEditor } from '../../hooks/useEditor.js';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
@@ -53,6 +53,7 @@ export const CopyDosesScreen = () => {
       editor={editor}
       button={{ title: t('vaccines.copy.saveDay') }}
     >
+      <ChildLine />
       {saved && (
         <Banner
           tone="green"

@@ -7,7 +7,14 @@ import {
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, ChoiceField, DateField, EditorScreen, TextField } from '../../components/index.js';
+import {
+  Card,
+  ChildLine,
+  ChoiceField,
+  DateField,
+  EditorScreen,
+  TextField,
+} from '../../components/index.js';
 import { useToday } from '../../hooks/useClock.js';
 import { useEditor } from '../../hooks/useEditor.js';
 import { useFamily } from '../../hooks/useFamily.js';
@@ -36,6 +43,7 @@ export const CustomVaccineScreen = () => {
 
   return (
     <EditorScreen title={t('vaccines.add.custom')} editor={editor}>
+      <ChildLine />
       <Card>
         <TextField {...field('name')} limits={NAME_LIMITS} />
         <TextField {...field('doseNo')} inputMode="numeric" limits={DOSE_NO_LIMITS} />

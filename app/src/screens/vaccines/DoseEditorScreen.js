@@ -2,7 +2,7 @@ import { NOT_GIVEN, doseOf, dosePosts, givenDoseInput, productsOf } from '@hibin
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, EditorScreen, HistoryLine, RecordGate } from '../../components/index.js';
+import { Card, ChildLine, EditorScreen, HistoryLine, RecordGate } from '../../components/index.js';
 import { useEditor } from '../../hooks/useEditor.js';
 import { useFieldWords } from '../../hooks/useFieldWords.js';
 import { useDoseWarnings, useSaveDoses } from '../../hooks/useVaccinations.js';
@@ -33,6 +33,7 @@ const DoseForm = ({ record }) => {
 
   return (
     <EditorScreen title={words.dose(seen)} editor={editor} deletion={deletion}>
+      <ChildLine />
       <Card>
         <DoneOnField
           hint={record.plannedOn && t('vaccines.wasPlanned', { date: words.day(record.plannedOn) })}

@@ -1,7 +1,7 @@
 import { givenDosesInput, givenDosesPosts, tickedAmong } from '@hibinoki/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, EditorScreen } from '../../components/index.js';
+import { Card, ChildLine, EditorScreen } from '../../components/index.js';
 import { useToday } from '../../hooks/useClock.js';
 import { useEditor } from '../../hooks/useEditor.js';
 import { useDoseRecords, useSaveDoses } from '../../hooks/useVaccinations.js';
@@ -30,6 +30,7 @@ export const MarkDoneScreen = ({ route }) => {
 
   return (
     <EditorScreen title={t('vaccines.markDone')} editor={editor}>
+      <ChildLine />
       <Card>
         <DoneOnField />
         <GivenChecklist

@@ -2,6 +2,7 @@ import { dosesIn } from '@hibinoki/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  ChildLine,
   QueryState,
   RoundButton,
   ScreenFrame,
@@ -11,7 +12,6 @@ import {
 } from '../../components/index.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useVaccinations } from '../../hooks/useVaccinations.js';
-import { ChildLine } from '../health/ChildLine.js';
 import { PermissionBanner } from '../reminders/index.js';
 import { AddVaccineDialog } from './AddVaccineDialog.js';
 import { BeforeBirth } from './BeforeBirth.js';

@@ -9,6 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import {
   Card,
+  ChildLine,
   DateField,
   EditorScreen,
   HistoryLine,
@@ -22,7 +23,6 @@ import { useFamily } from '../../hooks/useFamily.js';
 import { useFieldWords } from '../../hooks/useFieldWords.js';
 import { usePrompts } from '../../hooks/useServices.js';
 import { ClinicField } from '../clinics/index.js';
-import { ChildLine } from '../health/ChildLine.js';
 import { ExtraFields } from './ExtraFields.js';
 import { SymptomFields } from './SymptomFields.js';
 

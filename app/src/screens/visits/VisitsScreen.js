@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   CardList,
+  ChildLine,
   EmptyState,
   QueryState,
   RoundButton,
@@ -13,7 +14,6 @@ import { VISIT_LOOK } from '../../constants/health.js';
 import { useDraftValues } from '../../hooks/useDraftEditor.js';
 import { useFamily } from '../../hooks/useFamily.js';
 import { useFoundVisits, useVisits } from '../../hooks/useVisits.js';
-import { ChildLine } from '../health/ChildLine.js';
 import { NO_FILTER, VisitFilters } from './VisitFilters.js';
 import { VisitRow } from './VisitRow.js';
 

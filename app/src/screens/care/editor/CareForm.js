@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AppButton, EditorScreen, HistoryLine } from '../../../components/index.js';
+import { AppButton, ChildLine, EditorScreen, HistoryLine } from '../../../components/index.js';
 import { useCareActions } from '../../../hooks/useCareActions.js';
 import { useEditor } from '../../../hooks/useEditor.js';
 import { useFamily } from '../../../hooks/useFamily.js';
@@ -56,6 +56,7 @@ export const CareForm = ({ event }) => {
       editor={editor}
       deletion={useCareDeletion(event)}
     >
+      <ChildLine childId={seen.childId} />
       {!isNew && <CheckBanner event={seen} />}
       <CareFields event={seen} />
       {!isNew && <HistoryLine type="careEvent" record={event} />}

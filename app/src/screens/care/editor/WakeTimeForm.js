@@ -1,7 +1,13 @@
 import { instantInForm, toCareForm, toInstant, wakeFormInput } from '@hibinoki/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, DateTimeField, EditorScreen, HistoryLine } from '../../../components/index.js';
+import {
+  Card,
+  ChildLine,
+  DateTimeField,
+  EditorScreen,
+  HistoryLine,
+} from '../../../components/index.js';
 import { useCareActions } from '../../../hooks/useCareActions.js';
 import { useEditor } from '../../../hooks/useEditor.js';
 import { useFamily } from '../../../hooks/useFamily.js';
@@ -32,6 +38,7 @@ export const WakeTimeForm = ({ sleep }) => {
       editor={editor}
       deletion={useCareDeletion(sleep)}
     >
+      <ChildLine childId={seen.childId} />
       <CheckBanner event={seen} />
       <OthersEventCard event={sleep} />
       <Card>

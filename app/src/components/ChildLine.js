@@ -1,7 +1,7 @@
-import { Aside } from '../../components/index.js';
-import { useToday } from '../../hooks/useClock.js';
-import { useFamily } from '../../hooks/useFamily.js';
-import { useFormat } from '../../hooks/useFormat.js';
+import { useToday } from '../hooks/useClock.js';
+import { useFamily } from '../hooks/useFamily.js';
+import { useFormat } from '../hooks/useFormat.js';
+import { Aside } from './Aside.js';
 
 /** Says whose records these are, the open child's unless given, on a phone with several children. */
 export const ChildLine = ({ childId }) => {

@@ -114,7 +114,10 @@ test('an expected child has the pregnancy’s pages on Home, and nothing else to
   await press('Save');
   expect(screen.getByText('Kicks after dinner')).toBeOnTheScreen();
 
+  await press('Log', 'tab');
+  expect(screen.getByText('The log starts at birth')).toBeOnTheScreen();
   await press(/Health/, 'tab');
+  expect(screen.queryByText('Show the doctor')).toBeNull();
   for (const tile of [/^1\srecorded/, /^Growth/, /^Teeth/]) {
     await press(tile);
     expect(screen.getByText(/once your baby is born/i)).toBeOnTheScreen();

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, RADIUS, SPACE } from '../constants/theme.js';
 import { useColors } from '../hooks/useColors.js';
 import { AppButton } from './AppButton.js';
-import { AppText } from './AppText.js';
+import { AppText, TextLimit } from './AppText.js';
 import { ButtonRow } from './ButtonRow.js';
 
 /**
@@ -28,19 +28,21 @@ export const AppDialog = ({ title, action, onDismiss, children }) => {
       >
         <View role="dialog" aria-label={title} style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.content}>
-            <AppText variant="title" role="heading" aria-level={2}>
+            <AppText variant="title" role="heading" aria-level={2} maxFontSizeMultiplier={1.5}>
               {title}
             </AppText>
             {children}
           </ScrollView>
-          <ButtonRow>
-            <AppButton
-              kind="tinted"
-              title={t(action ? 'common.cancel' : 'common.close')}
-              onPress={onDismiss}
-            />
-            {action && <AppButton {...action} />}
-          </ButtonRow>
+          <TextLimit value={1.5}>
+            <ButtonRow>
+              <AppButton
+                kind="tinted"
+                title={t(action ? 'common.cancel' : 'common.close')}
+                onPress={onDismiss}
+              />
+              {action && <AppButton {...action} />}
+            </ButtonRow>
+          </TextLimit>
         </View>
       </Modal>
     </Portal>

@@ -7,7 +7,15 @@ import { RoundButton } from './RoundButton.js';
 export const Stepper = ({ title, previous, next }) => (
   <View style={styles.stepper}>
     <RoundButton kind="bare" icon="chevron-left" {...previous} />
-    <AppText bold centered role="heading" aria-level={2} aria-live="polite" style={styles.title}>
+    <AppText
+      bold
+      centered
+      role="heading"
+      aria-level={2}
+      aria-live="polite"
+      maxFontSizeMultiplier={1.3}
+      style={styles.title}
+    >
       {title}
     </AppText>
     <RoundButton kind="bare" icon="chevron-right" {...next} />

@@ -1,6 +1,6 @@
 export { AppButton } from './AppButton.js';
 export { AppDialog } from './AppDialog.js';
-export { AppText } from './AppText.js';
+export { AppText, TextLimit } from './AppText.js';
 export { Aside, AsideHeading } from './Aside.js';
 export { AxisLabel } from './AxisLabel.js';
 export { Banner } from './Banner.js';

@@ -7,7 +7,7 @@ export default {
     newPassword: 'New password',
     othersSignOut: 'This phone stays signed in. Your other phones will ask for the new password.',
     passwordChanged: 'Your password has been changed.',
-    passwordToConfirm: 'To be sure that it is you.',
+    passwordToConfirm: 'This confirms that it is you.',
     reset: {
       forgot: 'I forgot my password',
       title: 'Reset your password',

@@ -50,6 +50,8 @@ export default {
     backTo: { day: 'Back to today', week: 'Back to this week', month: 'Back to this month' },
     empty: 'Nothing logged',
     emptyHint: 'Feeds, diapers and sleep take one tap on Home.',
+    beforeBirth: 'The log starts at birth',
+    beforeBirthHint: 'Once your baby is born, one tap on Home saves a feed, a diaper or a sleep.',
     average: 'Daily average',
     loggedDays_one: 'Over {{count}} logged day',
     loggedDays_other: 'Over {{count}} logged days',

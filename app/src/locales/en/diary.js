@@ -6,7 +6,7 @@ export default {
     writeFirst: 'Write the first entry',
     edit: 'Edit the entry',
     deleted: 'The entry has been deleted.',
-    about: 'About',
+    about: 'Who is it about?',
     textPrompt: 'What would you like to remember?',
     empty: 'No entries yet',
     emptyHint: 'A photo and one line is plenty. Everyone in the family will see it.',

@@ -49,7 +49,9 @@ export default {
     next: { day: '次の日', week: '次の週', month: '次の月' },
     backTo: { day: '今日に戻る', week: '今週に戻る', month: '今月に戻る' },
     empty: '記録がありません',
-    emptyHint: '授乳・おむつ・睡眠は、ホームのボタンひとつで記録できます。',
+    emptyHint: '授乳・おむつ・睡眠は、\nホームのボタンひとつで記録できます。',
+    beforeBirth: 'お世話の記録は生まれてから',
+    beforeBirthHint: '赤ちゃんが生まれたら、授乳・おむつ・睡眠をボタンひとつで記録できます。',
     average: '1日の平均',
     loggedDays: '記録のある{{count}}日分',
     rhythm: {

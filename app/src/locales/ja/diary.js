@@ -9,7 +9,7 @@ export default {
     about: 'だれの日記？',
     textPrompt: 'どんな一日でしたか？',
     empty: 'まだ日記がありません',
-    emptyHint: '写真1枚とひとことで十分です。家族みんなに届きます。',
+    emptyHint: '写真1枚とひとことで十分です。\n家族みんなに届きます。',
     filter: '表示する日記',
     all: 'すべて',
     jump: '月を選ぶ',

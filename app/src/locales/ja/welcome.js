@@ -7,7 +7,7 @@ export default {
     newAccount: 'アカウントを作る',
     haveAccount: 'アカウントをお持ちの方',
     displayName: 'あなたの呼び名',
-    displayNameHint: '記録と一緒に家族に表示されます。例：ママ、じいじ',
+    displayNameHint: '記録と一緒に家族に表示されます。\n例：ママ、じいじ',
     email: 'メールアドレス',
     password: 'パスワード',
     passwordHint: '{{min}}文字以上',

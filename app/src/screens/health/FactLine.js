@@ -21,7 +21,11 @@ export const FactLine = ({ label, value, detail, tone, onPress, ...props }) => {
           ) : (
             <AppText tone="muted">{t('health.notRecorded')}</AppText>
           )}
-          {Boolean(detail) && <AppText tone="muted">{detail}</AppText>}
+          {Boolean(detail) && (
+            <AppText tone="muted" style={styles.detail}>
+              {detail}
+            </AppText>
+          )}
         </View>
       </View>
       {onPress && <Icon name="pencil-outline" tone="blue" size={20} />}
@@ -46,4 +50,5 @@ const styles = StyleSheet.create({
   },
   label: { flexGrow: 1, flexBasis: 96 },
   value: { flexShrink: 1, marginLeft: 'auto', alignItems: 'flex-end' },
+  detail: { textAlign: 'right' },
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChildLine, ScreenFrame, ScreenScroll } from '../../components/index.js';
 import { SPACE } from '../../constants/theme.js';
+import { useFamily } from '../../hooks/useFamily.js';
 import { ClinicsTile, HelpLinesCard } from '../clinics/index.js';
 import { DoctorLink } from '../doctor/index.js';
 import { GrowthTile } from '../growth/index.js';
@@ -13,11 +14,12 @@ import { VisitsTile } from '../visits/index.js';
 /** The hub. Each feature gives one component that draws a HealthTile. */
 export const HealthScreen = () => {
   const { t } = useTranslation();
+  const { child } = useFamily();
   return (
     <ScreenFrame isRoot title={t('tabs.Health')}>
       <ScreenScroll>
         <ChildLine />
-        <DoctorLink />
+        {child.birthDate && <DoctorLink />}
         <View style={styles.tiles}>
           <VaccinationsTile />
           <VisitsTile />

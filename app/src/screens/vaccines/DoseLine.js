@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1 },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
   under: { paddingBottom: SPACE.sm, gap: SPACE.sm },
 });

@@ -13,7 +13,7 @@ export const CareButton = ({ icon, tone, title, caption = [], isFilled, onPress 
     <Touchable shrinks label={[title, ...lines].join(', ')} style={styles.button} onPress={onPress}>
       <View style={[styles.tile, { backgroundColor: isFilled ? colors[tone] : colors.tint[tone] }]}>
         <Icon name={icon} tone={ink} size={28} />
-        <AppText variant="chip" bold tone={ink} maxFontSizeMultiplier={1.25}>
+        <AppText variant="chip" bold tone={ink}>
           {title}
         </AppText>
       </View>
@@ -21,7 +21,7 @@ export const CareButton = ({ icon, tone, title, caption = [], isFilled, onPress 
         variant="tab"
         tone="muted"
         centered
-        maxFontSizeMultiplier={1.25}
+
         style={styles.caption}
       >
         {lines.join('\n')}
@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 2,
   },
-  caption: { minHeight: 2 * TYPE.tab.lineHeight, marginHorizontal: -1 },
+  caption: { minHeight: 2 * TYPE.tab.lineHeight, letterSpacing: -0.6 },
 });

@@ -2,7 +2,7 @@ import { isOpenSleep } from '@hibinoki/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card } from '../../../components/index.js';
+import { AppText, Card, TextLimit } from '../../../components/index.js';
 import { CARE_LOOK } from '../../../constants/care.js';
 import { SPACE } from '../../../constants/theme.js';
 import { useCareActions } from '../../../hooks/useCareActions.js';
@@ -48,28 +48,23 @@ export const CareDock = () => {
 
   return (
     <View style={styles.dock}>
-      {lastTap.shown && <TapStrip {...lastTap.shown} onClose={lastTap.close} />}
-      <Card style={styles.bar}>
-        {hasSiblings && (
-          <AppText
-            variant="chip"
-            bold
-            centered
-            tone="muted"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-          >
-            {t('care.loggingFor', { name })}
-          </AppText>
-        )}
-        <View style={styles.buttons}>
-          <CareButton {...button('feed')} onPress={feed} />
-          <CareButton {...button('diaper')} onPress={() => log({ type: 'diaper' })} />
-          <CareButton {...button('sleep')} {...waking} onPress={sleepOrWake} />
-          <CareButton {...button('bath')} onPress={() => log({ type: 'bath' })} />
-          <CareButton {...button('temp')} onPress={() => setIsTakingTemperature(true)} />
-        </View>
-      </Card>
+      <TextLimit value={1.25}>
+        {lastTap.shown && <TapStrip {...lastTap.shown} onClose={lastTap.close} />}
+        <Card style={styles.bar}>
+          {hasSiblings && (
+            <AppText variant="chip" bold centered tone="muted" numberOfLines={1}>
+              {t('care.loggingFor', { name })}
+            </AppText>
+          )}
+          <View style={styles.buttons}>
+            <CareButton {...button('feed')} onPress={feed} />
+            <CareButton {...button('diaper')} onPress={() => log({ type: 'diaper' })} />
+            <CareButton {...button('sleep')} {...waking} onPress={sleepOrWake} />
+            <CareButton {...button('bath')} onPress={() => log({ type: 'bath' })} />
+            <CareButton {...button('temp')} onPress={() => setIsTakingTemperature(true)} />
+          </View>
+        </Card>
+      </TextLimit>
       {isTakingTemperature && (
         <TemperatureDialog
           onSave={(tempC) => log({ type: 'temp', tempC })}

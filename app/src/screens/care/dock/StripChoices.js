@@ -13,5 +13,5 @@ export const StripChoice = ({ isThird, ...props }) => (
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs + 2 },
   choice: { flexGrow: 1, minWidth: '20%', paddingHorizontal: SPACE.xs },
-  third: { minWidth: '31%' },
+  third: { flexBasis: '30%', paddingVertical: 0 },
 });

@@ -50,7 +50,7 @@ export const TapStrip = ({ event, isWake, onClose }) => {
             variant="detail"
             bold
             aria-live="polite"
-            maxFontSizeMultiplier={1.3}
+
             style={styles.news}
           >
             {format.facts(hasSiblings && child.name, news)}
@@ -81,12 +81,11 @@ const styles = StyleSheet.create({
   rows: { padding: SPACE.sm, paddingTop: 2, gap: SPACE.xs + 2 },
   heading: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
+
     alignItems: 'center',
     marginLeft: SPACE.xs,
     marginBottom: -SPACE.xs,
   },
-  news: { flexGrow: 1, flexShrink: 1, flexBasis: 110, marginLeft: SPACE.sm },
+  news: { flex: 1, marginLeft: SPACE.sm },
   undo: { minHeight: TARGET.least, paddingHorizontal: SPACE.sm },
 });

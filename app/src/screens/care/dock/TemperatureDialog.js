@@ -2,7 +2,7 @@ import { TEMPERATURE_LIMITS, typedTemperature } from '@hibinoki/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppDialog, AppText, Icon, Touchable } from '../../../components/index.js';
+import { AppDialog, AppText, Icon, TextLimit, Touchable } from '../../../components/index.js';
 import { RADIUS, SPACE, TARGET } from '../../../constants/theme.js';
 import { useColors } from '../../../hooks/useColors.js';
 import { useOneAtATime } from '../../../hooks/useOneAtATime.js';
@@ -33,38 +33,33 @@ export const TemperatureDialog = ({ onSave, onDismiss }) => {
       action={{ title: t('common.save'), disabled: !reading.success, onPress: save }}
       onDismiss={onDismiss}
     >
-      <View aria-live="polite">
-        <AppText
-          variant="display"
-          centered
-          tone={typed ? 'rose' : 'muted'}
-          maxFontSizeMultiplier={1.3}
-        >
-          {t('care.celsius', { value: typed || '--.-' })}
-        </AppText>
-        <AppText variant="detail" centered tone={isWrong ? 'red' : 'muted'}>
-          {isWrong ? faultText(t, 'outOfRange', TEMPERATURE_LIMITS) : t('care.padHint')}
-        </AppText>
-      </View>
-      <View style={styles.pad}>
-        {KEYS.map((key) => (
-          <Touchable
-            key={key}
-            shrinks
-            label={key === ERASE ? t('care.eraseDigit') : key}
-            style={[styles.key, { backgroundColor }]}
-            onPress={() => setTyped((before) => afterKey(before, key))}
-          >
-            {key === ERASE ? (
-              <Icon name="backspace-outline" />
-            ) : (
-              <AppText variant="figure" maxFontSizeMultiplier={1.3}>
-                {key}
-              </AppText>
-            )}
-          </Touchable>
-        ))}
-      </View>
+      <TextLimit value={1.3}>
+        <View aria-live="polite">
+          <AppText variant="display" centered tone={typed ? 'rose' : 'muted'}>
+            {t('care.celsius', { value: typed || '--.-' })}
+          </AppText>
+          <AppText variant="detail" centered tone={isWrong ? 'red' : 'muted'}>
+            {isWrong ? faultText(t, 'outOfRange', TEMPERATURE_LIMITS) : t('care.padHint')}
+          </AppText>
+        </View>
+        <View style={styles.pad}>
+          {KEYS.map((key) => (
+            <Touchable
+              key={key}
+              shrinks
+              label={key === ERASE ? t('care.eraseDigit') : key}
+              style={[styles.key, { backgroundColor }]}
+              onPress={() => setTyped((before) => afterKey(before, key))}
+            >
+              {key === ERASE ? (
+                <Icon name="backspace-outline" />
+              ) : (
+                <AppText variant="figure">{key}</AppText>
+              )}
+            </Touchable>
+          ))}
+        </View>
+      </TextLimit>
     </AppDialog>
   );
 };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, CardSlice, EmptyState, ScreenList } from '../../../components/index.js';
+import { CARE_LOOK } from '../../../constants/care.js';
 import { SPACE } from '../../../constants/theme.js';
 import { RhythmCard } from '../rhythm/RhythmCard.js';
 import { TotalsRow } from '../TotalsRow.js';
@@ -56,8 +57,7 @@ export const LogList = ({ care, period, onAdd }) => {
       ListHeaderComponent={<PeriodCard care={care} period={period} />}
       ListEmptyComponent={
         <EmptyState
-          icon="baby-bottle"
-          tone="amber"
+          {...CARE_LOOK.feed}
           title={t('care.empty')}
           hint={t('care.emptyHint')}
           action={{ title: t('care.addPast'), onPress: onAdd }}

@@ -1,7 +1,15 @@
 import { SPANS } from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { QueryState, RoundButton, ScreenFrame, Segments } from '../../../components/index.js';
+import {
+  EmptyState,
+  QueryState,
+  RoundButton,
+  ScreenFrame,
+  ScreenScroll,
+  Segments,
+} from '../../../components/index.js';
+import { CARE_LOOK } from '../../../constants/care.js';
 import { SPACE } from '../../../constants/theme.js';
 import { useCareEvents } from '../../../hooks/useCareEvents.js';
 import { useFamily } from '../../../hooks/useFamily.js';
@@ -9,7 +17,22 @@ import { useSiblings } from '../useSiblings.js';
 import { LogList } from './LogList.js';
 import { useLogPeriod } from './useLogPeriod.js';
 
-export const LogScreen = ({ navigation }) => {
+const BeforeBirth = () => {
+  const { t } = useTranslation();
+  return (
+    <ScreenFrame isRoot title={t('tabs.Log')}>
+      <ScreenScroll>
+        <EmptyState
+          {...CARE_LOOK.feed}
+          title={t('care.beforeBirth')}
+          hint={t('care.beforeBirthHint')}
+        />
+      </ScreenScroll>
+    </ScreenFrame>
+  );
+};
+
+const Log = ({ navigation }) => {
   const { t } = useTranslation();
   const { name } = useFamily().child;
   const hasSiblings = useSiblings().length > 0;
@@ -38,6 +61,9 @@ export const LogScreen = ({ navigation }) => {
     </ScreenFrame>
   );
 };
+
+export const LogScreen = (props) =>
+  useFamily().child.birthDate ? <Log {...props} /> : <BeforeBirth />;
 
 const styles = StyleSheet.create({
   spans: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },

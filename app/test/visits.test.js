@@ -144,3 +144,25 @@ test('the phone’s dialer gets the number, and its refusal brings Copy', async 
   await press(/^Hana’s cards/);
   expect(screen.getByText(/^Do not photograph a My Number card/)).toBeOnTheScreen();
 });
+
+test('an edit that crossed another names the clinic that it replaced', async () => {
+  const { backend, owner, seeded } = await renderApp({
+    async seed({ create, family, child, today }) {
+      const { id: clinicId } = await create('/clinics', { familyId: family.id, name: 'Aoba' });
+      return {
+        clinicId,
+        visit: await create('/visits', { childId: child.id, date: today, symptoms: 'A cough' }),
+      };
+    },
+  });
+  const { id, version: baseVersion } = seeded.visit;
+  for (const clinicId of [seeded.clinicId, null]) {
+    const body = { clinicId, baseVersion };
+    await backend.handle({ method: 'patch', url: `/visits/${id}`, token: owner.token, body });
+  }
+  await settle(3000);
+  await press(/Health/, 'tab');
+  await press(/^Visits/);
+  await press(/A cough/);
+  expect(await screen.findByText('Clinic: Aoba')).toBeOnTheScreen();
+});

@@ -25,7 +25,7 @@ export const FieldValues = ({ type, values, showsEmpty }) => {
   const inWords = (name, value) => {
     const codes = `records.${type}.values.${name}`;
     if (isEmpty(value)) return t('common.none');
-    if (name === 'clinicId') return clinic?.name ?? t('common.gone');
+    if (name === 'clinicId') return clinic === null ? t('common.gone') : clinic?.name;
     const count = photos.filter((photo) => photo.name === name).length;
     if (count > 0) return t('photos.count', { count });
     if (Array.isArray(value)) return format.facts(...value.map((one) => inWords(name, one)));

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { toInstant, vaccinationsOf } from '@hibinoki/domain';
 import { act, screen, within } from '@testing-library/react-native';
 import { TABS, fullScreens, tabScreens } from '../src/screens/index.js';
@@ -32,7 +31,7 @@ function signedInRows({ seeded, child, today }) {
     Appointment: ['Afterwards', { date: today }],
     AppointmentEditor: ['Shots on this day', { doses, date: today }],
     Birth: ['Record the birth'],
-    BookPicker: ['No photos yet'],
+    BookPicker: ['Preview'],
     BookPreview: ['Go to checkout'],
     CareEditor: ['Delete this record', byId('careEvent')],
     ChangePassword: ['Current password'],
@@ -64,11 +63,10 @@ function signedInRows({ seeded, child, today }) {
     JoinFamily: ['Join the family'],
     MarkDone: ['Shots given', { doses, date: today }],
     MeasurementEditor: ['Delete this measurement', byId('measurement')],
-    // The memory backend takes no orders, so photobook.test.js draws one that exists.
-    Order: ['No longer here', { id: randomUUID() }],
+    Order: ['Awaiting payment', byId('order')],
     Outbox: ['Everything is sent'],
-    PhotoViewer: ['Save or share', { keys: [randomUUID()], purpose: 'diary', at: 0 }],
-    Photobook: ['No orders yet'],
+    PhotoViewer: ['Save or share', { keys: seeded.entry.photoKeys, purpose: 'diary', at: 0 }],
+    Photobook: ['Awaiting payment'],
     Profile: ['Your name'],
     Reminders: ['By email'],
     ShareEntry: ['Send the link', byId('entry')],
@@ -82,12 +80,19 @@ function signedInRows({ seeded, child, today }) {
   };
 }
 
-async function seed({ create, family, child, today }) {
+async function seed({ create, addPhoto, family, child, today }) {
   const about = { childId: child.id, date: today };
-  const entry = await create('/entries', { ...about, text: 'A smile' });
+  const photoKeys = await Promise.all(Array.from({ length: 16 }, addPhoto));
+  await create('/entries', { ...about, photoKeys: photoKeys.slice(8) });
+  const entry = await create('/entries', {
+    ...about,
+    text: 'A smile',
+    photoKeys: photoKeys.slice(0, 8),
+  });
   const feed = { childId: child.id, type: 'feed', startAt: toInstant(Date.now()) };
   return {
     entry,
+    order: await create('/orders', { familyId: family.id, photoKeys }),
     comment: await create('/comments', { entryId: entry.id, text: 'So sweet' }),
     careEvent: await create('/care-events', feed),
     clinic: await create('/clinics', { familyId: family.id, name: 'Aoba' }),

@@ -106,17 +106,21 @@ test('More changes the name, the password and the theme, writes to support and s
   await sees(/No specialist has reviewed/);
 });
 
-test('a forgotten password asks for the address, then for the code', async () => {
-  const { backend } = await renderApp({ isSignedOut: true });
-  backend.misbehave(() => ({ status: 200, body: { ok: true } }));
+test('a forgotten password is reset with the mailed code', async () => {
+  const { backend, owner } = await renderApp({ isSignedOut: true });
   await press('Sign in');
-  type('Email', ' Aya@Example.com');
+  type('Email', ` ${owner.user.email.toUpperCase()}`);
   await press('I forgot my password');
   await press('Send the code');
-  await sees('aya@example.com');
+  await sees(owner.user.email);
   type('Code', '123');
   await press('Save and sign in');
   await sees('Enter the 6 digits from the email.');
+
+  type('Code', backend.inbox.mails[0].text);
+  type('New password', 'a newer password');
+  await press('Save and sign in');
+  await sees('Hana');
 });
 
 test('a deleted account leaves no draft, though a poll hears of it before the reply comes', async () => {

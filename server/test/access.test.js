@@ -1,6 +1,7 @@
 // Every route against every kind of caller.
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { createMemoryBackend } from '../../test/memoryBackend/createMemoryBackend.js';
 import { startTestServer } from '../../test/support/startTestServer.js';
 import { createApp } from '../src/createApp.js';
 import { CALLERS, newScene, table } from './routeTable.js';
@@ -15,6 +16,14 @@ test('the table has a row for every route', () => {
     route ? `${Object.keys(route.methods)[0].toUpperCase()} ${route.path}` : [],
   );
   assert.deepEqual(Object.keys(table).sort(), routes.sort());
+});
+
+test('the memory backend answers every call that the app can make', () => {
+  const isTheApps = (route) => !/ \/(health|join|print|s)(\/|$)/.test(route);
+  assert.deepEqual(
+    createMemoryBackend().routes.sort(),
+    Object.keys(table).filter(isTheApps).sort(),
+  );
 });
 
 // A row's `request(scene, caller)` gives `[path, body]`, and its `statuses` follow CALLERS. One

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertRefused } from '../support/assertRefused.js';
+import { requestCode } from '../support/mailCodes.js';
 import { onAnotherPhone } from '../support/membership.js';
 import { PASSWORD, apiClient, newPerson } from '../support/people.js';
 import { forEachBackend } from './forEachBackend.js';
@@ -80,5 +81,14 @@ forEachBackend('accounts', (backend) => {
     await first.post('/auth/logout');
     await assertRefused(first.call('get', '/me'), 401, 'signedOut');
     assert.equal((await second.get('/me')).user.id, first.user.id);
+  });
+
+  test('a mailed code confirms an address, and works only once', async () => {
+    const person = await newPerson(backend.url);
+    const code = await requestCode(backend, person);
+    assert.equal((await person.post('/me/email/confirm', { code })).user.emailConfirmed, true);
+    await assertRefused(person.call('post', '/me/email/confirm', { code }), 400, 'invalid', {
+      code: 'wrongMailCode',
+    });
   });
 });

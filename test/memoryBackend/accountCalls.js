@@ -22,6 +22,12 @@ export function checkPassword({ accounts }, user, password) {
   if (accounts.get(user.email).password !== password) throw wrongPassword();
 }
 
+export function signIn({ tokens }, user) {
+  const token = randomUUID();
+  tokens.set(token, user);
+  return { token, user };
+}
+
 export function signOutEverywhere({ tokens }, user, keptToken) {
   for (const [token, holder] of tokens)
     if (holder === user && token !== keptToken) tokens.delete(token);
@@ -41,12 +47,6 @@ export const familiesOf = ({ records }, user) =>
 export function accountCalls(state) {
   const { accounts, tokens, now } = state;
 
-  function signIn(user) {
-    const token = randomUUID();
-    tokens.set(token, user);
-    return { token, user };
-  }
-
   const accepting = (input) => (request) => {
     userOf(state, request);
     parseInput(input, request.body);
@@ -65,13 +65,13 @@ export function accountCalls(state) {
         reminderMail: null,
       };
       accounts.set(user.email, { user, password });
-      return signIn(user);
+      return signIn(state, user);
     },
 
     'POST /auth/login'({ body }) {
       const { email, password } = parseInput(signInInput, body);
       if (accounts.get(email)?.password !== password) throw wrongCredentials();
-      return signIn(accounts.get(email).user);
+      return signIn(state, accounts.get(email).user);
     },
 
     'POST /auth/logout': (request) => ({

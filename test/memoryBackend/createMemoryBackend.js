@@ -3,11 +3,16 @@ import { createClock } from '../support/createClock.js';
 import { accountCalls } from './accountCalls.js';
 import { createRecordStore } from './createRecordStore.js';
 import { familyCalls } from './familyCalls.js';
+import { mailCodeCalls } from './mailCodeCalls.js';
 import { membershipCalls } from './membershipCalls.js';
+import { orderCalls } from './orderCalls.js';
+import { photoCalls } from './photoCalls.js';
 import { recordCalls } from './recordCalls.js';
 import { shareCalls } from './shareCalls.js';
 
 export const refusing = (status, code, fields) => ({ status, body: { error: { code, fields } } });
+
+const asSent = (body) => (Buffer.isBuffer(body) ? body : JSON.parse(JSON.stringify(body)));
 
 /** The API in memory, on the domain's rules. `handle(request)` resolves to `{ status, body }`. */
 export function createMemoryBackend() {
@@ -19,11 +24,16 @@ export function createMemoryBackend() {
     tokens: new Map(),
     invites: new Map(),
     receipts: new Map(),
+    inbox: { mails: [] },
+    partner: { price: { amount: 2980, currency: 'JPY' } },
   };
   const calls = Object.entries({
     ...accountCalls(state),
     ...familyCalls(state),
+    ...mailCodeCalls(state),
     ...membershipCalls(state),
+    ...orderCalls(state),
+    ...photoCalls(state),
     ...recordCalls(state),
     ...shareCalls(state),
   });
@@ -42,7 +52,7 @@ export function createMemoryBackend() {
           key,
           body,
         };
-        if (match) return { status: 200, body: JSON.parse(JSON.stringify(await call(request))) };
+        if (match) return { status: 200, body: asSent(await call(request)) };
       }
       throw notFound();
     } catch (error) {
@@ -53,6 +63,9 @@ export function createMemoryBackend() {
 
   return {
     clock,
+    inbox: state.inbox,
+    partner: state.partner,
+    routes: calls.map(([pattern]) => pattern),
     handle: (request) => (fault ? fault(request, () => answer(request)) : answer(request)),
     /** From now on `next(request, answer)` replies in the backend's place; see faults.js. */
     misbehave: (next) => (fault = next),

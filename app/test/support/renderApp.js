@@ -35,8 +35,14 @@ async function signUpWithFamily(backend, childDetails) {
   const today = dateIn(Date.now(), familyDetails().timeZone);
   const details = familyDetails({ child: { birthDate: plusDays(today, -90), ...childDetails } });
   const create = async (path, fields) =>
-    (await call(path, { id: randomUUID(), ...fields }, owner.token)).record;
-  return { owner, today, create, ...(await call('/families', details, owner.token)) };
+    (await call(path, { id: randomUUID(), ...fields }, owner.token)).changes[0].record;
+  const { family, child } = await call('/families', details, owner.token);
+  const addPhoto = async () => {
+    const upload = { familyId: family.id, key: randomUUID(), purpose: 'diary' };
+    const file = { width: 1600, height: 1200 };
+    return (await call('/media', { ...upload, file }, owner.token)).key;
+  };
+  return { owner, family, child, today, create, addPhoto };
 }
 
 /** Lets what is under way finish: reads, writes, transitions. */
@@ -54,7 +60,7 @@ export const layOut = (element, layout) =>
 
 /**
  * The whole app on the memory backend, signed in as the owner of a 90-day-old unless `isSignedOut`.
- * `seed({ create, family, child, today })` adds records first, and what it gives is `seeded`.
+ * `seed({ create, addPhoto, family, child, today })` adds records first, and what it gives is `seeded`.
  */
 export async function renderApp({ isSignedOut, child, seed, device: adapters } = {}) {
   const backend = createMemoryBackend();

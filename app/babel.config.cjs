@@ -1,2 +1,1 @@
-// Paper's plugin leaves out the components that are not used.
-module.exports = { presets: ['babel-preset-expo'], plugins: ['react-native-paper/babel'] };
+module.exports = { presets: ['babel-preset-expo'] };

@@ -1,1 +1,0 @@
-module.exports = require('@hibinoki/app/babel.config.cjs');

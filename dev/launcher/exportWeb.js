@@ -2,6 +2,5 @@
 import { once } from 'node:events';
 import { runExpo } from './runExpo.js';
 
-// Minifying would double the time of a first build, and makes no screen quicker.
-const [exitCode] = await once(runExpo(['export', '--platform', 'web', '--no-minify']), 'exit');
+const [exitCode] = await once(runExpo(['export', '--platform', 'web']), 'exit');
 process.exitCode = exitCode ?? 1;

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../../hooks/useAttempt.js';
 import { useCareActions } from '../../../hooks/useCareActions.js';
+import { useFormat } from '../../../hooks/useFormat.js';
 import { usePrompts } from '../../../hooks/useServices.js';
 import { useMoveToSibling } from '../useMoveToSibling.js';
 import { StripChoice, StripRow } from './StripChoices.js';
@@ -10,6 +11,7 @@ const EARLIER_MINUTES = [5, 15, 30];
 /** It really happened a little earlier, or to another child. */
 export const CorrectionChoices = ({ event, isWake }) => {
   const { t } = useTranslation();
+  const format = useFormat();
   const { notify } = usePrompts();
   const { startEarlier, wakeEarlier } = useCareActions();
   const { siblings, moveTo } = useMoveToSibling(event);
@@ -26,7 +28,7 @@ export const CorrectionChoices = ({ event, isWake }) => {
         <StripChoice
           key={minutes}
           title={t('care.earlier', { minutes })}
-          label={t('care.earlierSpoken', { minutes })}
+          label={format.facts(t('care.earlier', { minutes }), t('care.earlierSpoken', { minutes }))}
           onPress={() => attempt(() => moveEarlier(minutes))}
         />
       ))}

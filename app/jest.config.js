@@ -14,10 +14,14 @@ const UNTRANSPILED = [
   'uuid',
 ];
 
-const project = (platform) => ({
+// These follow flows whose code is the same on both phones, so one preset runs them.
+const ON_EITHER = ['care', 'family', 'handbook', 'photobook', 'visits'];
+
+const project = (platform, skipped = []) => ({
   preset: `jest-expo/${platform}`,
   rootDir: import.meta.dirname,
   testMatch: ['<rootDir>/test/*.test.js'],
+  testPathIgnorePatterns: skipped.map((name) => `/${name}.test.js`),
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
     '<rootDir>/test/support/mockLibraries.js',
@@ -37,7 +41,7 @@ const project = (platform) => ({
 });
 
 export default {
-  projects: [project('ios'), project('android')],
+  projects: [project('ios'), project('android', ON_EITHER)],
   maxWorkers: 2,
   testTimeout: 60_000,
 };

@@ -1,11 +1,6 @@
-import {
-  SAMPLE_PASSWORD,
-  SAMPLE_PEOPLE,
-  seedSampleFamily,
-} from '@hibinoki/dev/sample/seedSampleFamily.js';
+import { seedSampleFamily } from '@hibinoki/dev/sample/seedSampleFamily.js';
 import { accessibilityFaults } from '../support/accessibilityFaults.js';
 import { doubleText } from '../support/doubleText.js';
-import { apiClient } from '../support/people.js';
 import { TOUR, walk } from '../tour/tour.js';
 import { expect, test } from './fixtures.js';
 
@@ -32,30 +27,31 @@ const clippedWords = (page) =>
       .map((text) => `clipped: ${text.textContent}`);
   });
 
-for (const [look, options] of Object.entries(LOOKS)) {
-  test(`the sample family’s screens are accessible and whole ${look}`, async ({
-    server,
-    openPhone,
-  }) => {
-    test.slow();
-    await seedSampleFamily(server.url, 'Asia/Tokyo');
-    const mother = await apiClient(server.url).post('/auth/login', {
-      ...SAMPLE_PEOPLE.mother,
-      password: SAMPLE_PASSWORD,
-    });
-    const phone = await openPhone(mother, options);
-    if (options.viewport) await doubleText(phone.page);
-
-    const faultsNow = async () => [
-      ...(await accessibilityFaults(phone.page)),
-      ...(await clippedWords(phone.page)),
-    ];
-    // Asked again for a while, because a dialog that is still fading in has too little contrast.
-    const check = (name) =>
-      expect
-        .configure({ soft: true })
-        .poll(faultsNow, { message: name, timeout: 10_000 })
-        .toEqual([]);
-    for (const part of Object.values(TOUR)) await walk(part, phone, check);
-  });
+async function checkEveryScreen(phone, look) {
+  const faultsNow = async () => [
+    ...(await accessibilityFaults(phone.page)),
+    ...(await clippedWords(phone.page)),
+  ];
+  // Asked again for a while, because a dialog that is still fading in has too little contrast.
+  const check = (name) =>
+    expect
+      .configure({ soft: true })
+      .poll(faultsNow, { message: `${name} ${look}`, timeout: 10_000 })
+      .toEqual([]);
+  for (const part of Object.values(TOUR)) await walk(part, phone, check);
 }
+
+test('the sample family’s screens are accessible and whole, in each look', async ({
+  server,
+  openPhone,
+}) => {
+  test.slow();
+  const { mother } = await seedSampleFamily(server.url, 'Asia/Tokyo');
+  await Promise.all(
+    Object.entries(LOOKS).map(async ([look, options]) => {
+      const phone = await openPhone(mother, options);
+      if (options.viewport) await doubleText(phone.page);
+      await checkEveryScreen(phone, look);
+    }),
+  );
+});

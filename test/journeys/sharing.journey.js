@@ -1,4 +1,4 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { accessibilityFaults } from '../support/accessibilityFaults.js';
 import { linkIn, newEmail, newFamily, writeEntry } from '../support/people.js';
 import { plainJpeg } from '../support/pictures.js';
 import { expect, test } from './fixtures.js';
@@ -50,7 +50,7 @@ test('a mailed link opens a read-only page with no sign-in, until it is revoked'
   await expect(page.getByAltText('Photo 1')).toHaveJSProperty('naturalWidth', 60);
   await expect(page.getByRole('article')).toHaveCSS('border-radius', '20px');
   await expect(page.locator('script, form, input, button')).toHaveCount(0);
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await accessibilityFaults(page)).toEqual([]);
 
   await expect(mother.text(/Ken shared this with 1 person/)).toBeVisible();
   await expect(mother.text(/people outside the family can read/)).toBeVisible();

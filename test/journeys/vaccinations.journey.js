@@ -89,7 +89,7 @@ test('the two-month visit is planned in four taps, postponed by the partner, and
   await allowNotifications(father);
   await expect(shadeOf(father).shown).toHaveText(/5月2日\(金\).*母子手帳/);
   await father.tap('戻る');
-  await father.tap(/^予防接種 5月2日/);
+  await father.tap(/^予防接種 5月2日.*ほか3件/);
   await father.tap('日にちを変更');
   await father.pick('予定日', '2025-06-14');
   await expect(father.page.getByRole('alert')).toContainText('14週6日（6月13日(金)）');

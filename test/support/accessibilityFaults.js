@@ -1,12 +1,16 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+
+const AXE = createRequire(import.meta.url).resolve('axe-core/axe.min.js');
 
 /** axe's serious and critical findings on the page as it is now, a line for each element. */
 export async function accessibilityFaults(page, { without = [] } = {}) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .disableRules(without)
-    .analyze();
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(await readFile(AXE, 'utf8'));
+  const rules = Object.fromEntries(without.map((id) => [id, { enabled: false }]));
+  const violations = await page.evaluate(
+    async (options) => (await window.axe.run(options)).violations,
+    { rules, resultTypes: ['violations'] },
+  );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>

@@ -20,8 +20,7 @@ function bandUpTo(rows, months) {
 export function growthChart({ birthDate, sex }, history, name) {
   const points = history
     .filter((one) => one[name] && one.date >= birthDate)
-    .map(({ id, date, [name]: value }) => ({
-      id,
+    .map(({ date, [name]: value }) => ({
       date,
       value,
       months: daysBetween(birthDate, date) / DAYS_IN_MONTH,

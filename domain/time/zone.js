@@ -1,9 +1,6 @@
 // The only module that converts between instants and a zone's wall time.
 import { DateTime, IANAZone } from 'luxon';
-import { plusDays } from './dates.js';
-
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+import { MINUTE_MS, plusDays } from './dates.js';
 
 export const isTimeZone = (name) => IANAZone.isValidZone(name);
 

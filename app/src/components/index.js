@@ -10,6 +10,7 @@ export { ChildLine } from './ChildLine.js';
 export { Choice, ChoiceGroup } from './Choice.js';
 export { DeleteButton } from './DeleteButton.js';
 export { DetailsScreen } from './DetailsScreen.js';
+export { Dots } from './Dots.js';
 export { EditorScreen } from './EditorScreen.js';
 export { EmptyState } from './EmptyState.js';
 export { AgeDateField } from './fields/AgeDateField.js';

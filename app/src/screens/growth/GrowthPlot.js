@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Line, Polygon, Polyline } from 'react-native-svg';
-import { AxisLabel } from '../../components/index.js';
+import Svg, { G, Line, Polygon, Polyline } from 'react-native-svg';
+import { AxisLabel, Dots } from '../../components/index.js';
 import { useColors } from '../../hooks/useColors.js';
 import { useWidth } from '../../hooks/useWidth.js';
 
@@ -45,6 +45,7 @@ export const GrowthPlot = ({ points, band, spanMonths, unit, label }) => {
   const y = scale(levels, foot, EDGE.top);
   const along = (rows, name) => rows.map((row) => `${x(row.months)},${y(row[name])}`);
   const [lower, upper] = [along(band, 'p3'), along(band, 'p97')];
+  const places = along(points, 'value');
 
   return (
     <View accessible role="img" aria-label={label} style={styles.plot} onLayout={onLayout}>
@@ -82,22 +83,15 @@ export const GrowthPlot = ({ points, band, spanMonths, unit, label }) => {
           </AxisLabel>
           {points.length > 1 && (
             <Polyline
-              points={along(points, 'value').join(' ')}
+              points={places.join(' ')}
               fill="none"
               stroke={amber}
               strokeWidth={2.5}
               strokeLinejoin="round"
             />
           )}
-          {points.map(({ id, months, value }, at) => (
-            <Circle
-              key={id}
-              cx={x(months)}
-              cy={y(value)}
-              r={at === points.length - 1 ? 5.5 : 3.5}
-              fill={amber}
-            />
-          ))}
+          <Dots places={places} radius={3.5} fill={amber} />
+          <Dots places={places.slice(-1)} radius={5.5} fill={amber} />
         </Svg>
       )}
     </View>

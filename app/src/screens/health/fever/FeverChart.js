@@ -2,7 +2,7 @@ import { FEVER_C, feverPlot } from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { AxisLabel, Icon, Legend } from '../../../components/index.js';
+import { AxisLabel, Dots, Icon, Legend } from '../../../components/index.js';
 import { CARE_LOOK } from '../../../constants/care.js';
 import { SPACE, TYPE } from '../../../constants/theme.js';
 import { useColors } from '../../../hooks/useColors.js';
@@ -13,7 +13,6 @@ import { useCareWords } from '../../care/index.js';
 const PLOT = { left: 26, right: 6, top: 22, height: 150, foot: 26 };
 const BASE = PLOT.top + PLOT.height;
 const MARK = 16;
-const DOT = 4;
 const ROOM_FOR_WEEKDAY = 64;
 
 const MedicineMark = () => <Icon name={CARE_LOOK.medicine.icon} tone="teal" size={MARK} />;
@@ -33,7 +32,6 @@ const Drawing = ({ course, width }) => {
     ...degrees.map(({ y }) => `M${PLOT.left} ${top(y)}h${across}`),
     ...days.map(({ x }) => upright(x)),
   ];
-  const dot = (place) => `M${place}m0 ${-DOT}a${DOT} ${DOT} 0 1 0 0.01 0z`;
   const isRoomy = column > ROOM_FOR_WEEKDAY;
   const { fontSize } = TYPE[isRoomy ? 'detail' : 'chip'];
 
@@ -61,7 +59,7 @@ const Drawing = ({ course, width }) => {
           strokeWidth={2}
           strokeLinejoin="round"
         />
-        <Path d={places.map(dot).join('')} fill={rose} stroke={card} />
+        <Dots places={places} radius={4} fill={rose} stroke={card} />
         {degrees.map(({ tempC, y }) => (
           <AxisLabel key={tempC} fontSize={fontSize} textAnchor="start" y={top(y) + SPACE.xs}>
             {tempC}

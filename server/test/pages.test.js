@@ -112,8 +112,9 @@ test('an invite’s page opens the app, and is the same for a real code as for a
   const { html } = await visit(`/join/${code.toLowerCase()}`, { 'Accept-Language': 'en-GB' });
   assert.ok(html.includes(`href="hibinoki://join/${code}">Open in the app`));
   const guess = await visit('/join/AAAAABBBBB', { 'Accept-Language': 'de' });
+  const halves = { AAAAA: code.slice(0, 5), BBBBB: code.slice(5) };
   assert.equal(
-    guess.html.replaceAll('AAAAA', code.slice(0, 5)).replaceAll('BBBBB', code.slice(5)),
+    guess.html.replace(/AAAAA|BBBBB/g, (half) => halves[half]),
     html,
   );
   assert.match((await visit(`/join/${code}`, { 'Accept-Language': 'ja-JP' })).html, /アプリで開く/);

@@ -124,3 +124,20 @@ test('an expected child has the pregnancy’s pages on Home, and nothing else to
     await press('Back');
   }
 });
+
+test('an archived pregnancy is never told of a birth to come', async () => {
+  const { create, child } = await renderApp({
+    child: { status: 'expected', birthDate: null, dueDate: '2026-04-23' },
+  });
+  await create(`/children/${child.id}/archive`);
+  await settle(3000);
+  await screen.findByText('All the records are kept');
+  await press('Log', 'tab');
+  expect(screen.queryByText(/birth|born/i)).toBeNull();
+  await press(/Health/, 'tab');
+  for (const tile of [/^Handbook/, /^Growth/, /^Teeth/, /^Vaccinations/]) {
+    await press(tile);
+    expect(screen.queryByText(/birth|born/i)).toBeNull();
+    await press('Back');
+  }
+});

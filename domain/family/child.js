@@ -25,6 +25,9 @@ export const childFaults = ({ status, birthDate, dueDate }, today) =>
 /** Whether the app suggests, prompts and reminds for this child. */
 export const takesPrompts = ({ status, archived }) => status === 'born' && !archived;
 
+/** Whether the app may speak of a birth to come. A pregnancy can be archived after a loss. */
+export const isAwaited = ({ status, archived }) => status === 'expected' && !archived;
+
 const archiving = (method, archived) => ({
   method,
   path: 'archive',

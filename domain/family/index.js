@@ -4,6 +4,7 @@ export {
   birthInput,
   childFaults,
   childInput,
+  isAwaited,
   takesPrompts,
 } from './child.js';
 export { RELATIONS, familyInput, memberIdOf, newFamilyInput, roleOf } from './family.js';

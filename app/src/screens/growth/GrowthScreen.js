@@ -1,3 +1,4 @@
+import { isAwaited } from '@hibinoki/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
@@ -17,17 +18,18 @@ import { MeasurementRow } from './MeasurementRow.js';
 export const GrowthScreen = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isBorn = Boolean(useFamily().child.birthDate);
+  const { child } = useFamily();
+  const isBorn = Boolean(child.birthDate);
   const query = useGrowthHistory();
   const history = query.data ?? [];
   const add = () => navigation.navigate('MeasurementEditor');
-  const empty = isBorn
-    ? {
+  const empty = isAwaited(child)
+    ? { title: t('growth.beforeBirth'), hint: t('growth.beforeBirthHint') }
+    : {
         title: t('growth.empty'),
-        hint: t('growth.emptyHint'),
-        action: { title: t('growth.addFirst'), onPress: add },
-      }
-    : { title: t('growth.beforeBirth'), hint: t('growth.beforeBirthHint') };
+        hint: isBorn && t('growth.emptyHint'),
+        action: isBorn && { title: t('growth.addFirst'), onPress: add },
+      };
 
   return (
     <ScreenFrame

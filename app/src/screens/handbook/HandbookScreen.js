@@ -1,4 +1,4 @@
-import { HANDBOOK_EDITION } from '@hibinoki/domain';
+import { HANDBOOK_EDITION, isAwaited } from '@hibinoki/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
@@ -50,7 +50,7 @@ const Contents = ({ pages }) => {
     return (
       <>
         <PageList pages={pages} />
-        <Banner text={t('handbook.afterBirth')} />
+        {isAwaited(child) && <Banner text={t('handbook.afterBirth')} />}
       </>
     );
   }

@@ -1,4 +1,4 @@
-import { takesPrompts } from '@hibinoki/domain';
+import { isAwaited, takesPrompts } from '@hibinoki/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { HANDBOOK_LOOK } from '../../constants/handbook.js';
@@ -22,7 +22,7 @@ export function useHandbookNotices() {
     onPress: () => navigation.navigate('HandbookPage', { id: page.id }),
   });
 
-  if (child.status === 'expected' && !child.archived) {
+  if (isAwaited(child)) {
     return pages.map((page) => row(page, words.standing(page) || t('handbook.notice.blank')));
   }
   return pages

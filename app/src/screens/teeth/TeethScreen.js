@@ -1,3 +1,4 @@
+import { isAwaited } from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
 import {
   CardList,
@@ -34,7 +35,7 @@ export const TeethScreen = () => {
     <ScreenFrame title={t('teeth.title')}>
       <ScreenScroll>
         <ChildLine />
-        {child.birthDate ? (
+        {!isAwaited(child) ? (
           <QueryState query={query}>{(mouth) => <Mouth {...mouth} />}</QueryState>
         ) : (
           <EmptyState

@@ -1,4 +1,4 @@
-import { dosesIn } from '@hibinoki/domain';
+import { dosesIn, isAwaited } from '@hibinoki/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -53,7 +53,7 @@ export const VaccinationsScreen = () => {
     <ScreenFrame title={t('vaccines.title')} action={add}>
       <ScreenScroll>
         <ChildLine />
-        {child.birthDate || child.archived ? (
+        {!isAwaited(child) ? (
           <QueryState query={query}>{() => <Lists vaccinations={vaccinations} />}</QueryState>
         ) : (
           <BeforeBirth dueDate={child.dueDate} />

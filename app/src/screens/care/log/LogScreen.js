@@ -1,4 +1,4 @@
-import { SPANS } from '@hibinoki/domain';
+import { SPANS, isAwaited } from '@hibinoki/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -63,7 +63,7 @@ const Log = ({ navigation }) => {
 };
 
 export const LogScreen = (props) =>
-  useFamily().child.birthDate ? <Log {...props} /> : <BeforeBirth />;
+  isAwaited(useFamily().child) ? <BeforeBirth /> : <Log {...props} />;
 
 const styles = StyleSheet.create({
   spans: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },

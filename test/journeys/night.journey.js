@@ -25,7 +25,7 @@ test('two parents get through a night, one of them with no signal for part of it
 
   const barBefore = await mother.button(/^Bath/).boundingBox();
   await mother.tap(/^Sleep/);
-  await mother.tap(/15 minutes earlier/);
+  await mother.tap('−15m · 15 minutes earlier');
   await expect(mother.text('Asleep from 20:45')).toBeVisible();
   expect(await mother.button(/^Bath/).boundingBox()).toEqual(barBefore);
   await expect(father.button(/^Awake/)).toBeVisible();

@@ -50,7 +50,7 @@ test('a mailed link opens a read-only page with no sign-in, until it is revoked'
   await expect(page.getByAltText('Photo 1')).toHaveJSProperty('naturalWidth', 60);
   await expect(page.getByRole('article')).toHaveCSS('border-radius', '20px');
   await expect(page.locator('script, form, input, button')).toHaveCount(0);
-  expect(await accessibilityFaults(page)).toEqual([]);
+  expect(await accessibilityFaults(page, { all: true })).toEqual([]);
 
   await expect(mother.text(/Ken shared this with 1 person/)).toBeVisible();
   await expect(mother.text(/people outside the family can read/)).toBeVisible();

@@ -42,6 +42,7 @@ test('no key is worded in two files', () => {
 test('every key that the source spells out has its words', () => {
   const used = sourceOf('app/src').match(/(?<=\bt\(')[\w.]+/g);
   const known = new Map(japanese);
+  assert.ok(used.length > 0);
   assert.deepEqual(
     used.filter((key) => !known.has(key)),
     [],

@@ -18,7 +18,7 @@ export const FieldValues = ({ type, values, showsEmpty }) => {
   const { t, i18n } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const clinic = useRecord('clinic', values.clinicId ?? null).data;
+  const clinic = useRecord('clinic', values.clinicId, { enabled: Boolean(values.clinicId) }).data;
   const photos = photosIn(type, values);
   const labelKey = (name) => `records.${type}.fields.${name}`;
 

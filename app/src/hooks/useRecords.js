@@ -37,5 +37,10 @@ export const useRecords = (filter, options) =>
   });
 
 /** Its data is null when there is no such record. */
-export const useRecord = (type, id) =>
-  useLocalQuery({ key: [type, id], types: [type], read: (records) => records.get(type, id) });
+export const useRecord = (type, id, options) =>
+  useLocalQuery({
+    key: [type, id],
+    types: [type],
+    read: (records) => records.get(type, id),
+    ...options,
+  });

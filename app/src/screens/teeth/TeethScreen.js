@@ -35,14 +35,14 @@ export const TeethScreen = () => {
     <ScreenFrame title={t('teeth.title')}>
       <ScreenScroll>
         <ChildLine />
-        {!isAwaited(child) ? (
-          <QueryState query={query}>{(mouth) => <Mouth {...mouth} />}</QueryState>
-        ) : (
+        {isAwaited(child) ? (
           <EmptyState
             {...TEETH_LOOK}
             title={t('teeth.beforeBirth')}
             hint={t('teeth.beforeBirthHint')}
           />
+        ) : (
+          <QueryState query={query}>{(mouth) => <Mouth {...mouth} />}</QueryState>
         )}
       </ScreenScroll>
     </ScreenFrame>

@@ -53,10 +53,10 @@ export const VaccinationsScreen = () => {
     <ScreenFrame title={t('vaccines.title')} action={add}>
       <ScreenScroll>
         <ChildLine />
-        {!isAwaited(child) ? (
-          <QueryState query={query}>{() => <Lists vaccinations={vaccinations} />}</QueryState>
-        ) : (
+        {isAwaited(child) ? (
           <BeforeBirth dueDate={child.dueDate} />
+        ) : (
+          <QueryState query={query}>{() => <Lists vaccinations={vaccinations} />}</QueryState>
         )}
       </ScreenScroll>
       {isAdding && <AddVaccineDialog onDismiss={() => setIsAdding(false)} />}
